@@ -1,0 +1,3 @@
+<resources>
+    <color name="asphalt">#16191D</color>
+</resources>

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { crc32, deflateSync } from 'node:zlib';
 import { type Canvas, createCanvas, loadImage } from '@napi-rs/canvas';
-import { encode } from 'fast-png';
 
 const size = 1024;
 const asphaltRed = 0x16;
@@ -37,11 +37,31 @@ function scaled(picture: Canvas, side: number, { fill = 1, rounding = 0 } = {}):
   return canvas.toBuffer('image/png');
 }
 
-/** The App Store refuses an icon with an alpha channel, even an opaque one. */
+function uint32(value: number): Buffer {
+  const bytes = Buffer.alloc(4);
+  bytes.writeUInt32BE(value);
+  return bytes;
+}
+
+function pngChunk(type: string, ...parts: Uint8Array[]): Buffer {
+  const body = Buffer.concat([Buffer.from(type), ...parts]);
+  return Buffer.concat([uint32(body.length - type.length), body, uint32(crc32(body))]);
+}
+
+/** The App Store refuses an icon with an alpha channel, and the canvas always writes one. */
 function withoutAlpha(icon: Canvas): Uint8Array {
-  const { data } = icon.getContext('2d').getImageData(0, 0, size, size);
-  const rgb = data.filter((_, index) => index % 4 !== 3);
-  return encode({ width: size, height: size, channels: 3, data: rgb }, { zlib: { level: 9 } });
+  const noFilter = 0;
+  const rows = Array.from({ length: size }, (_, y) => {
+    const { data } = icon.getContext('2d').getImageData(0, y, size, 1);
+    return Buffer.of(noFilter, ...data.filter((_, index) => index % 4 !== 3));
+  });
+  const eightBitRgb = Buffer.of(8, 2, 0, 0, 0);
+  return Buffer.concat([
+    Buffer.from('\x89PNG\r\n\x1a\n', 'latin1'),
+    pngChunk('IHDR', uint32(size), uint32(size), eightBitRgb),
+    pngChunk('IDAT', deflateSync(Buffer.concat(rows))),
+    pngChunk('IEND'),
+  ]);
 }
 
 async function save(path: string, png: Uint8Array): Promise<void> {

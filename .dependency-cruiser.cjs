@@ -9,7 +9,8 @@ const layers = {
   services: shared,
   backup: [...shared, 'storage'],
   sheet: [...shared, 'i18n'],
-  state: [...shared, 'storage', 'backup', 'sheet', 'images', 'services', 'i18n'],
+  csv: [...shared, 'i18n'],
+  state: [...shared, 'storage', 'backup', 'sheet', 'csv', 'images', 'services', 'i18n'],
   screens: [...shared, 'state', 'ui', 'i18n'],
   phone: [...shared, 'services'],
 };

@@ -1,7 +1,19 @@
 // A zone with clock changes, so that date tests mean the same on every machine.
 process.env.TZ = 'Europe/London';
 
-const esModules = ['kysely', '@exodus/bytes', '@noble', 'fast-png', 'iobuffer', 'uuid'];
+const esModules = [
+  'kysely',
+  '@exodus/bytes',
+  '@noble',
+  'png-js',
+  'fontkit',
+  'linebreak',
+  'restructure',
+  'unicode-[a-z]*',
+  'dfa',
+  'tiny-inflate',
+  'uuid',
+];
 const nativeModules = [
   '@?react-native[^/]*',
   '@react-navigation',

@@ -1,0 +1,93 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import PDFDocument from 'pdfkit';
+import { toBytes } from 'pdfkit/output';
+import { formatSheetNumber } from '../domain/labels';
+import { joinPresent } from '../domain/text';
+import { languages, wordsFor } from '../i18n/words';
+import { columns, gap, stack, type Block } from './blocks';
+import { fonts } from './fonts.generated';
+import { paginate } from './paginate';
+import { text, type Pen } from './pen';
+import type { SheetMedia } from './picture';
+import { cardWidth, diagram } from './sections/diagram';
+import { header } from './sections/header';
+import { photos } from './sections/photos';
+import { priceLines, totals } from './sections/price';
+import { businessFoot, customerSignature } from './sections/signatures';
+import { notes, threshold } from './sections/wording';
+import type { SheetRecord } from './sheetFiles';
+import { ink, type } from './style';
+
+/** A4 and Letter, in points. */
+const paper = { UK: { width: 595.28, height: 841.89 }, US: { width: 612, height: 792 } };
+const margin = { side: 36, top: 28, bottom: 36 };
+
+const fontFiles = Object.entries(fonts).map(([name, base64]) => ({
+  name,
+  bytes: fromBase64(base64),
+}));
+
+function body(pen: Pen, { job, corners }: SheetRecord, media: SheetMedia): Block[] {
+  const half = cardWidth(pen);
+  const right = pen.width - half;
+  return [
+    ...header(pen, job, right),
+    gap(10),
+    diagram(pen, corners, job.thresholdSnapshot),
+    ...threshold(pen, job.thresholdSnapshot),
+    ...notes(pen, job.notes, corners),
+    ...priceLines(pen, job),
+    gap(job.breakdown ? 4 : 14),
+    columns([right, totals(pen, job, half)], [0, customerSignature(pen, job, media, right - 48)]),
+    gap(6),
+    ...text(pen, job.frozen.business.footer, {
+      ...type.small,
+      size: 7.5,
+      leading: 10,
+      color: ink.black,
+    }),
+    stack([gap(2), ...text(pen, pen.t('notice'), type.small)]),
+  ];
+}
+
+/** A function of the frozen job and its media alone: the same record gives the same bytes. */
+export function makeSheet(record: SheetRecord, media: SheetMedia): Promise<Uint8Array> {
+  const { job } = record;
+  const t = wordsFor(job.region);
+  const { width, height } = paper[job.region];
+  const name = t('sheet.number', { number: formatSheetNumber(job.sheetNumber) });
+  const doc = new PDFDocument({
+    size: [width, height],
+    margin: 0,
+    font: '',
+    autoFirstPage: false,
+    // Deflating in JavaScript costs more time than the few kilobytes are worth.
+    compress: false,
+    lang: languages[job.region],
+    info: { Title: `${t('sheet.title')}, ${name}`, CreationDate: new Date(job.finishedAt) },
+  });
+  const bytes = toBytes(doc);
+  for (const font of fontFiles) doc.registerFont(font.name, font.bytes);
+
+  const pen: Pen = { doc, t, width: width - 2 * margin.side };
+  const room = height - margin.top - margin.bottom;
+  const pages = [
+    ...paginate(body(pen, record, media), room, businessFoot(pen, job.frozen.business, media)),
+    ...paginate(photos(pen, record.photos, media, room), room),
+  ];
+  pages.forEach((blocks, index) => {
+    doc.addPage();
+    stack(blocks).draw(margin.side, margin.top);
+    if (pages.length === 1) return;
+    const folio = joinPresent(
+      [name, job.frozen.vehicle.plate, t('sheet.page', { page: index + 1, pages: pages.length })],
+      '  ·  ',
+    );
+    stack(text(pen, folio, { ...type.small, align: 'right' })).draw(
+      margin.side,
+      height - margin.bottom + 5,
+    );
+  });
+  doc.end();
+  return bytes;
+}

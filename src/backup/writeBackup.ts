@@ -1,0 +1,116 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { limits } from '../domain/limits';
+import type { FilePath, Files } from '../ports';
+import { recordSchemas, type Records, type RecordTable } from '../storage/schema';
+import {
+  headerSchema,
+  mediaEntrySchema,
+  mediaList,
+  recordLists,
+  recordTooLarge,
+  validated,
+  type Header,
+} from './format';
+import { overlapping } from './overlap';
+
+/** What goes into a backup. It must not change while it is being written. */
+export interface BackupSource {
+  header: Header;
+  /** Written for the sake of the format. A restore ignores it. */
+  adFree: boolean;
+  eachBatch(
+    table: RecordTable,
+    take: (records: Records[RecordTable][]) => Promise<void>,
+  ): Promise<void>;
+  eachMedia(take: (name: string, path: FilePath) => Promise<void>): Promise<void>;
+}
+
+/** JSON text, and its length as UTF-8. */
+interface Piece {
+  json: string;
+  bytes: number;
+}
+
+const piece = (json: string): Piece => ({ json, bytes: utf8fromString(json).length });
+
+const flushBytes = 256 * 1024;
+
+/** Null if the file is gone. Base64 needs no escaping, so it is spliced in and not stringified. */
+async function mediaEntry(files: Files, name: string, path: FilePath): Promise<Piece | null> {
+  const size = await files.size(path);
+  if (size === null) return null;
+  const [base64, sha256] = await Promise.all([files.readBase64(path), files.sha256(path)]);
+  validated(mediaEntrySchema, { path: name, size, sha256, base64 }, mediaList);
+  const json = `{"path":"${name}","size":${size},"sha256":"${sha256}","base64":"${base64}"}`;
+  return { json, bytes: json.length };
+}
+
+/** Writes one record to a line, and gives the names of the media files that were missing. */
+export async function writeBackup(
+  files: Files,
+  path: FilePath,
+  source: BackupSource,
+): Promise<string[]> {
+  const lost: string[] = [];
+  let pending = '';
+  let written = 0;
+
+  async function put({ json, bytes }: Piece): Promise<void> {
+    pending += json;
+    written += bytes;
+    if (pending.length < flushBytes) return;
+    const text = pending;
+    pending = '';
+    await files.appendText(path, text);
+  }
+
+  async function putList(
+    key: string,
+    fill: (putItem: (item: Piece) => Promise<void>) => Promise<void>,
+  ): Promise<void> {
+    let separator = '\n';
+    await put(piece(`,\n"${key}":[`));
+    await fill(async ({ json, bytes }) => {
+      if (bytes > limits.backupRecordBytes) throw recordTooLarge(key);
+      await put({ json: separator + json, bytes: separator.length + bytes });
+      separator = ',\n';
+    });
+    await put(piece('\n]'));
+  }
+
+  const { profile, ...header } = validated(headerSchema, source.header, '');
+  await put(
+    piece(
+      JSON.stringify({ ...header, profile: { ...profile, adFree: source.adFree } }).slice(0, -1),
+    ),
+  );
+
+  for (const [key, table] of recordLists) {
+    await putList(key, (putItem) =>
+      source.eachBatch(table, async (records) => {
+        for (const record of records) {
+          await putItem(
+            piece(JSON.stringify(validated<unknown>(recordSchemas[table], record, key))),
+          );
+        }
+      }),
+    );
+  }
+
+  async function entryOrLoss(name: string, file: FilePath): Promise<Piece> {
+    const entry = await mediaEntry(files, name, file);
+    if (!entry) lost.push(name);
+    return entry ?? piece(JSON.stringify({ path: name, lost: true }));
+  }
+  await putList(mediaList, (putItem) =>
+    overlapping<Piece>(
+      (reads) => source.eachMedia((name, file) => reads.add(entryOrLoss(name, file))),
+      putItem,
+    ),
+  );
+
+  await files.appendText(path, `${pending}}`);
+  if ((await files.size(path)) !== written + 1)
+    throw new Error('The backup did not reach the disk whole');
+  return lost;
+}

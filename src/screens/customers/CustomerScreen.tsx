@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { makeAndModel } from '../../domain/labels';
+import type { Vehicle } from '../../domain/records/customer';
+import { joinPresent } from '../../domain/text';
+import { useCustomer } from '../../state/customers';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Row, Section } from '../../ui/layout';
+import { TouchRow } from '../../ui/rows';
+import { space } from '../../ui/tokens';
+import { Fleet } from '../shared/Fleet';
+import { Page } from '../shared/Page';
+import { useNav, type RouteOf } from '../shared/routes';
+import { useStartJobOn } from '../shared/useGoToJob';
+import { VehicleName } from '../shared/VehicleRow';
+import { WaitingPage } from '../shared/Waiting';
+import { useWords } from '../shared/words';
+import { ContactCard } from './ContactCard';
+import { CustomerActions } from './CustomerActions';
+import { PastJobs } from './PastJobs';
+
+export function CustomerScreen({ route }: RouteOf<'Customer'>): ReactNode {
+  const { id } = route.params;
+  const t = useWords();
+  const nav = useNav();
+  const start = useStartJobOn();
+  const read = useCustomer(id);
+  if (!read.data) return <WaitingPage read={read} />;
+  const { customer, vehicles } = read.data;
+
+  const vehicleRow = (vehicle: Vehicle): ReactNode => (
+    <Row key={vehicle.id} style={{ gap: 0, paddingRight: space.s, paddingVertical: space.xs }}>
+      <TouchRow
+        label={joinPresent([vehicle.plate, makeAndModel(vehicle)], ', ')}
+        onPress={() => nav.navigate('Vehicle', { id: vehicle.id })}
+        style={{ flex: 1, paddingRight: space.s }}
+      >
+        <VehicleName vehicle={vehicle} />
+        <Icon name="later" colour="muted" />
+      </TouchRow>
+      <Button
+        text={t('newJob.start')}
+        label={`${t('newJob.start')}, ${vehicle.plate}`}
+        onPress={() => start.run(vehicle.id)}
+      />
+    </Row>
+  );
+  return (
+    <Page title={customer.name} actions={<CustomerActions customer={customer} />}>
+      <PastJobs scope={{ kind: 'customer', id }}>
+        <ContactCard customer={customer} />
+        <Section title={t('customer.vehicles')}>
+          <Fleet vehicles={vehicles} row={vehicleRow}>
+            <Button
+              kind="quiet"
+              icon="add"
+              label={t('vehicle.add')}
+              onPress={() => nav.navigate('EditVehicle', { customerId: id })}
+            />
+          </Fleet>
+        </Section>
+      </PastJobs>
+    </Page>
+  );
+}

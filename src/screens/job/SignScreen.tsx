@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { readJobForm } from '../../domain/forms/jobForm';
+import { fittedTire } from '../../domain/labels';
+import { formatMoney } from '../../domain/money';
+import type { Corner } from '../../domain/records/corner';
+import { joinPresent } from '../../domain/text';
+import { useDraftActions } from '../../state/draftActions';
+import { useOpenJob } from '../../state/openJob';
+import { usePreloadedSheetMaker, useUnprintable } from '../../state/sheets';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { Card, Divider, Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Body } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { Page } from '../shared/Page';
+import { SignaturePad, useSigning } from '../shared/SignaturePad';
+import { useAction } from '../shared/useAction';
+import { useFields } from '../shared/useFields';
+import { textField } from '../shared/useForm';
+import { VehicleName } from '../shared/VehicleRow';
+import { useWords } from '../shared/words';
+
+/** What the customer is signing for. Wheels that had the same work share a line. */
+function Summary(): ReactNode {
+  const t = useWords();
+  const { job, vehicle, corners } = useOpenJob(({ detail }) => detail);
+  const workAt = (corner: Corner): string =>
+    joinPresent([t(`corner.action.${corner.action}`), fittedTire(corner)], ': ');
+  const wheelsWith = (work: string): string[] =>
+    corners
+      .filter((corner) => workAt(corner) === work)
+      .map(({ position }) => t(`corner.label.${position}`));
+  return (
+    <Card gap="s">
+      <Row>
+        <VehicleName vehicle={vehicle} />
+        <Text kind="title">{formatMoney(job.price, job.currency)}</Text>
+      </Row>
+      <Divider />
+      {Array.from(new Set(corners.map(workAt)), (work) => (
+        <Text key={work}>
+          <Text kind="heading">{wheelsWith(work).join(', ')}</Text>
+          {`  ${work}`}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+export function SignScreen(): ReactNode {
+  const t = useWords();
+  const { detail, form: values, edit: change } = useOpenJob((job) => job);
+  const fields = useFields(readJobForm(values, detail.job.currency).problems);
+  const signing = useSigning();
+  const unprintable = useUnprintable();
+  const draft = useDraftActions();
+  const finish = useAction(
+    async () => fields.check() && signing.check() && draft.finish(signing.strokes),
+    t('sign.notFinished'),
+  );
+  usePreloadedSheetMaker();
+  return (
+    <Page
+      title={t('sign.title')}
+      subtitle={detail.customer.name}
+      footer={
+        <Button
+          kind="main"
+          icon="draw"
+          label={t('sign.finish')}
+          busy={finish.busy}
+          onPress={finish.run}
+        />
+      }
+    >
+      <Body>
+        {unprintable.length > 0 && (
+          <Notice text={`${t('sign.unprintable')} ${unprintable.join(' ')}`} />
+        )}
+        <Summary />
+        <Field
+          kind="name"
+          label={t('sign.signerName')}
+          {...textField({ values, change, fields }, 'signerName')}
+        />
+      </Body>
+      <Divider />
+      <SignaturePad signing={signing} prompt={t('sign.prompt')} />
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useDraftActions } from '../../../state/draftActions';
+import { useOpenJob } from '../../../state/openJob';
+import { IconButton } from '../../../ui/Button';
+import { useDialogs } from '../../shared/dialogs';
+import { useNav } from '../../shared/routes';
+import { useAction } from '../../shared/useAction';
+import { useWords } from '../../shared/words';
+
+export function DraftMenu(): ReactNode {
+  const t = useWords();
+  const nav = useNav();
+  const draft = useDraftActions();
+  const { choose, confirm } = useDialogs();
+  const { customer, vehicle } = useOpenJob(({ detail }) => detail);
+
+  const open = useAction(async () => {
+    const choice = await choose({ title: t('job.options') }, [
+      { value: 'customer', icon: 'customers', title: t('customer.edit'), detail: customer.name },
+      { value: 'vehicle', icon: 'vehicle', title: t('vehicle.edit'), detail: vehicle.plate },
+      { value: 'delete', icon: 'delete', title: t('job.delete') },
+    ] as const);
+    if (choice === 'customer') nav.navigate('EditCustomer', { customer });
+    if (choice === 'vehicle') nav.navigate('EditVehicle', { customerId: customer.id, vehicle });
+    if (
+      choice === 'delete' &&
+      (await confirm({
+        title: t('job.deleteTitle'),
+        message: t('job.deleteMessage'),
+        yes: t('job.delete'),
+      }))
+    ) {
+      await draft.remove();
+      nav.goBack();
+    }
+  });
+  return <IconButton icon="more" label={t('job.options')} onPress={open.run} />;
+}

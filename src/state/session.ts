@@ -1,0 +1,115 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Profile } from '../domain/records/profile';
+import type { ThresholdRule } from '../domain/records/thresholdRule';
+import { Refusal } from '../domain/refusal';
+import type { Files, Ports } from '../ports';
+import { createEntitlement, type Entitlement } from '../services/entitlement';
+import type { Book } from '../storage/book';
+import { collectMedia } from '../storage/collectMedia';
+import { findJob } from '../storage/jobs';
+import { closeBook, openBook } from '../storage/openBook';
+import { findProfile } from '../storage/profile';
+import { createDeviceStore, type DeviceStore, type OpenDraft } from './deviceSettings';
+
+export interface BookState {
+  status: 'opening' | 'open' | 'failed';
+  book: Book | null;
+  /** Null until first run is complete. */
+  profile: Profile | null;
+  /** Why the book would not open. */
+  error?: unknown;
+  /** The draft that was open when the app last ended. */
+  resume?: OpenDraft | null;
+}
+
+/** Everything that lives as long as the app does. */
+export interface Session {
+  ports: Ports;
+  rules: ThresholdRule[];
+  queries: QueryClient;
+  bookState: StoreApi<BookState>;
+  device: StoreApi<DeviceStore>;
+  entitlement: StoreApi<Entitlement>;
+}
+
+export const createSession = (ports: Ports, rules: ThresholdRule[]): Session => ({
+  ports,
+  rules,
+  // Reads are local and only our own writes outdate them. Nothing outlives its screen, so no
+  // screen ever opens on old data.
+  queries: new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
+    },
+  }),
+  bookState: createStore<BookState>(() => ({ status: 'opening', book: null, profile: null })),
+  device: createDeviceStore(ports.keyValue),
+  entitlement: createEntitlement(ports),
+});
+
+/** A refusal is the app working as it should. Anything else is worth a crash report. */
+export function report({ ports }: Session, error: unknown): void {
+  if (!(error instanceof Refusal)) void ports.analytics.captureException(error);
+}
+
+/** Forgets the open draft too, so that a screen that cannot be drawn is not returned to for ever. */
+export function noteCrash(session: Session, error: unknown): void {
+  report(session, error);
+  session.bookState.setState({ resume: null });
+  void markPlace(session, null);
+}
+
+/** Only a convenience for the next launch, so a failure must not stop the work. */
+export const markPlace = (session: Session, openDraft: OpenDraft | null): Promise<void> =>
+  session.device
+    .getState()
+    .change({ openDraft })
+    .catch((error: unknown) => report(session, error));
+
+export async function emptyCache(files: Files): Promise<void> {
+  for (const name of await files.list('cache/')) await files.remove(`cache/${name}`);
+}
+
+/** In the background. A file that cannot be deleted now stays noted, and goes next time. */
+export function tidyMedia(session: Session, book: Book): void {
+  collectMedia(book).catch((error: unknown) => report(session, error));
+}
+
+export async function openSessionBook(session: Session): Promise<void> {
+  let book: Book | undefined;
+  try {
+    book = await openBook(session.ports);
+    const profile = await findProfile(book.db);
+    const { openDraft } = session.device.getState();
+    const job = openDraft && (await findJob(book.db, openDraft.jobId));
+    session.bookState.setState({
+      status: 'open',
+      book,
+      profile,
+      resume: job?.status === 'draft' ? openDraft : null,
+    });
+    tidyMedia(session, book);
+  } catch (error) {
+    report(session, error);
+    session.bookState.setState({ status: 'failed', error });
+    if (book) await closeBook(book);
+  }
+}
+
+export async function startSession(session: Session): Promise<void> {
+  const carryOn = (error: unknown): void => report(session, error);
+  void session.entitlement.getState().start();
+  await Promise.all([
+    session.device.getState().load().catch(carryOn),
+    emptyCache(session.ports.files).catch(carryOn),
+  ]);
+  await openSessionBook(session);
+}
+
+export async function endSession({ entitlement, bookState, queries }: Session): Promise<void> {
+  entitlement.getState().stop();
+  queries.clear();
+  const { book } = bookState.getState();
+  if (book) await closeBook(book);
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { target } from './tokens';
+
+export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** What a screen reader says. */
+  label: string;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: target.any, minWidth: target.any },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.35 },
+});
+
+/** The base of every control: named, big enough for a glove, and visibly pressed. */
+export const Touch = ({
+  label,
+  onPress,
+  style,
+  role = 'button',
+  ...props
+}: TouchProps): ReactNode => (
+  <Pressable
+    role={role}
+    aria-label={label}
+    onPress={() => onPress()}
+    style={({ pressed }) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      props.disabled && styles.disabled,
+    ]}
+    {...props}
+  />
+);

@@ -1,0 +1,42 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/App';
+import { thresholdRules } from '../src/i18n/thresholdRules';
+import { closeBook, openBook } from '../src/storage/openBook';
+import { browserPorts } from './browser/ports';
+import { paintJpeg } from './browser/paintJpeg';
+import { Panel } from './Panel';
+import { loadSample, type SampleSize } from './sample/loadSample';
+import { samplePictures } from './sample/pictures';
+
+const rootAt = (id: string): ReturnType<typeof createRoot> =>
+  createRoot(document.getElementById(id) as HTMLElement);
+
+const phone = rootAt('phone');
+
+function start(): void {
+  const ports = browserPorts();
+  phone.render(<App ports={ports} rules={thresholdRules} />);
+
+  async function replaceWithSample(size: SampleSize): Promise<void> {
+    phone.render(<p>Loading sample data…</p>);
+    const book = await openBook(ports);
+    await loadSample(book, { ...size, ...(await samplePictures(paintJpeg, size.region)) });
+    await closeBook(book);
+    location.reload();
+  }
+  const showFailure = (error: unknown): void => phone.render(<p>{String(error)}</p>);
+  rootAt('panel').render(
+    <Panel onSample={(size) => void replaceWithSample(size).catch(showFailure)} />,
+  );
+}
+
+// Only one tab can hold the database. This one waits its turn, and keeps the lock until it closes.
+const busyNotice = setTimeout(
+  () => phone.render(<p>The app is open in another tab. Close that one to carry on here.</p>),
+  1000,
+);
+void navigator.locks.request('database', () => {
+  clearTimeout(busyNotice);
+  start();
+  return new Promise(() => undefined);
+});

@@ -35,6 +35,7 @@ export function Panel({ onSample }: { onSample(size: SampleSize): void }): React
         <label key={name}>
           {choices[name].label}
           <select
+            name={name}
             value={standIns[name]}
             onChange={({ target }) => useStandIns.setState({ [name]: target.value })}
           >
@@ -47,6 +48,7 @@ export function Panel({ onSample }: { onSample(size: SampleSize): void }): React
       <label>
         Backend, after a reload
         <input
+          name="backendUrl"
           placeholder="none"
           value={standIns.backendUrl}
           onChange={({ target }) => useStandIns.setState({ backendUrl: target.value })}

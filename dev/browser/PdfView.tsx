@@ -11,7 +11,9 @@ export function PdfView({ path, label, backgroundColor, onError }: PdfViewProps)
       pages.current?.append(page);
     }
     Promise.all([import('./renderPdf'), files.read(path)])
-      .then(([{ renderPdf }, bytes]) => renderPdf(bytes, show))
+      .then(([{ renderPdf }, bytes]) =>
+        renderPdf(bytes, (pages.current?.clientWidth || 400) * devicePixelRatio * 1.5, show),
+      )
       .catch((error: unknown) => fail(error));
   }, [path]);
   return (

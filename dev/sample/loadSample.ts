@@ -12,7 +12,7 @@ import { regionFacts } from './facts';
 import { sampleOwner } from './people';
 import { sampleSignature, type SamplePictures } from './pictures';
 import { seeded } from './random';
-import { sampleWork } from './work';
+import { sampleWork, wornOn } from './work';
 
 export interface SampleSize {
   region: Region;
@@ -80,12 +80,18 @@ async function fill(
     photo: [],
     payment: [],
   };
+  const fleetTreads = new Map<string, number>();
   let sheetNumber = 0;
   for (let age = jobs - 1; age >= 0; age -= 1) {
     const at = momentOf(age);
     const { customer, vehicles } = isFleetJob(age) ? fleet : random.pick(others);
     const vehicle = random.pick(vehicles);
-    const { job, corners } = sampleWork(random, blankJob(random.id(), vehicle, profile, at));
+    if (isFleetJob(age)) fleetTreads.set(vehicle.id, wornOn(random, fleetTreads.get(vehicle.id)));
+    const { job, corners } = sampleWork(
+      random,
+      blankJob(random.id(), vehicle, profile, at),
+      fleetTreads.get(vehicle.id),
+    );
     batch.corner.push(...corners);
 
     const photoCount = ownPhotos ?? 4;

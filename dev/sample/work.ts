@@ -26,11 +26,23 @@ const line = (description: string, count: number, unitPrice: number): PriceLine 
   taxExempt: false,
 });
 
-/** Fills a blank job with a believable visit. */
-export function sampleWork(random: Random, blank: Job): { job: Job; corners: Corner[] } {
+const wornOutMm = 2.6;
+
+/** A fleet van's tread at its next check, given what it was at the last. */
+export const wornOn = (random: Random, mm: number = random.between(40, 50) / 10): number =>
+  (mm < wornOutMm ? 8 : mm) - random.between(4, 7) / 10;
+
+/** Fills a blank job with a believable visit. Given a tread, it is a fleet check of all four wheels. */
+export function sampleWork(
+  random: Random,
+  blank: Job,
+  fleetMm?: number,
+): { job: Job; corners: Corner[] } {
   const { profile, notes } = regionFacts[blank.region];
   const { units, tax } = profile;
-  const [action, wheels] = random.pick(visits);
+  const [action, wheels] = fleetMm
+    ? ([fleetMm < wornOutMm ? 'replaced' : 'inspected', positions] as const)
+    : random.pick(visits);
   const replaced = action === 'replaced';
   const [fittedMake, fittedSize, dotCode] = [
     random.pick(tireMakes),
@@ -39,7 +51,10 @@ export function sampleWork(random: Random, blank: Job): { job: Job; corners: Cor
   ];
   const pressureValue = String(random.between(30, 38));
   const torqueValue = String(random.pick(units.torque === 'Nm' ? [110, 120, 135] : [80, 90, 100]));
-  const treadMm = (): number => (replaced ? random.between(10, 30) : random.between(35, 70)) / 10;
+  const treadMm = (): number =>
+    fleetMm
+      ? fleetMm + random.next() / 4
+      : (replaced ? random.between(10, 30) : random.between(35, 70)) / 10;
 
   const corners = wheels.map((position): Corner => ({
     jobId: blank.id,

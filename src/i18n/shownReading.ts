@@ -10,6 +10,8 @@ export function shownReading<Q extends Quantity>(
   return {
     text: formatReading(convert(reading, unit)),
     enteredAs:
-      unit === reading.unit ? null : t('corner.enteredAs', { reading: formatReading(reading) }),
+      unit === reading.unit
+        ? null
+        : t('corner.enteredAs', { reading: formatReading(reading).replace(' ', '\u00a0') }),
   };
 }

@@ -3,10 +3,16 @@ import { sum } from '../domain/money';
 /** A piece of the sheet that knows its height before it is drawn, and is never split across pages. */
 export interface Block {
   height: number;
+  /** How much taller it may grow on a page that has room to spare. */
+  stretch?: number;
   draw(x: number, y: number): void;
 }
 
-export const gap = (height: number): Block => ({ height, draw: () => undefined });
+export const gap = (height: number, stretch: number = 0): Block => ({
+  height,
+  stretch,
+  draw: () => undefined,
+});
 
 export const stack = (blocks: Block[]): Block => ({
   height: sum(blocks.map(({ height }) => height)),
@@ -30,3 +36,7 @@ export function columns(...parts: [left: number, blocks: Block[]][]): Block {
 /** Joins a heading to the first block under it, so that it never ends a page alone. */
 export const headed = (heading: Block[], [first, ...rest]: Block[]): Block[] =>
   first ? [stack([...heading, first]), ...rest] : [];
+
+/** A part of the sheet, set off from the one above. Nothing if it is empty. */
+export const section = (blocks: Block[]): Block[] =>
+  blocks.length > 0 ? [gap(6, 14), ...blocks] : [];

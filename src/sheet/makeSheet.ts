@@ -4,19 +4,19 @@ import { toBytes } from 'pdfkit/output';
 import { formatSheetNumber } from '../domain/labels';
 import { joinPresent } from '../domain/text';
 import { languages, wordsFor } from '../i18n/words';
-import { columns, gap, stack, type Block } from './blocks';
+import { columns, gap, section, stack, type Block } from './blocks';
 import { fonts } from './fonts.generated';
 import { paginate } from './paginate';
 import { text, type Pen } from './pen';
 import type { SheetMedia } from './picture';
 import { cardWidth, diagram } from './sections/diagram';
-import { header } from './sections/header';
+import { parties, title } from './sections/header';
 import { photos } from './sections/photos';
 import { priceLines, totals } from './sections/price';
 import { businessFoot, customerSignature } from './sections/signatures';
 import { notes, threshold } from './sections/wording';
 import type { SheetRecord } from './sheetFiles';
-import { ink, type } from './style';
+import { type } from './style';
 
 /** A4 and Letter, in points. */
 const paper = { UK: { width: 595.28, height: 841.89 }, US: { width: 612, height: 792 } };
@@ -30,24 +30,23 @@ const fontFiles = Object.entries(fonts).map(([name, base64]) => ({
 function body(pen: Pen, { job, corners }: SheetRecord, media: SheetMedia): Block[] {
   const half = cardWidth(pen);
   const right = pen.width - half;
-  return [
-    ...header(pen, job, right),
-    gap(10),
-    diagram(pen, corners, job.thresholdSnapshot),
-    ...threshold(pen, job.thresholdSnapshot),
-    ...notes(pen, job.notes, corners),
-    ...priceLines(pen, job),
-    gap(job.breakdown ? 4 : 14),
-    columns([right, totals(pen, job, half)], [0, customerSignature(pen, job, media, right - 48)]),
-    gap(6),
-    ...text(pen, job.frozen.business.footer, {
-      ...type.small,
-      size: 7.5,
-      leading: 10,
-      color: ink.black,
-    }),
-    stack([gap(2), ...text(pen, pen.t('notice'), type.small)]),
+  const signed = [gap(12), ...customerSignature(pen, job, media, half)];
+  const closing = columns(
+    [right, [gap(job.breakdown?.tax ? 4 : 22), ...totals(pen, job, half)]],
+    [0, signed],
+  );
+  const sections = [
+    [parties(pen, job, right)],
+    [diagram(pen, corners, job.thresholdSnapshot)],
+    threshold(pen, job.thresholdSnapshot),
+    notes(pen, job.notes, corners),
+    [...priceLines(pen, job), closing],
+    [
+      ...text(pen, job.frozen.business.footer, type.prose),
+      stack([gap(2), ...text(pen, pen.t('notice'), type.small)]),
+    ],
   ];
+  return [...title(pen, job), ...sections.flatMap(section)];
 }
 
 /** A function of the frozen job and its media alone: the same record gives the same bytes. */

@@ -1,4 +1,16 @@
+import { sum } from '../domain/money';
 import { gap, type Block } from './blocks';
+
+/** Takes up spare height: in the gaps as far as they stretch, and the rest at the end. */
+function spread(blocks: Block[], spare: number): Block[] {
+  const stretch = sum(blocks.map((block) => block.stretch ?? 0));
+  const share = stretch && Math.min(1, spare / stretch);
+  const grown = blocks.map((block) => ({
+    ...block,
+    height: block.height + (block.stretch ?? 0) * share,
+  }));
+  return [...grown, gap(spare - stretch * share)];
+}
 
 /** Deals blocks on to pages in order. `foot` goes at the very bottom of the last page. */
 export function paginate(blocks: Block[], pageHeight: number, foot: Block = gap(0)): Block[][] {
@@ -14,6 +26,6 @@ export function paginate(blocks: Block[], pageHeight: number, foot: Block = gap(
     pages.at(-1)?.push(block);
     room -= block.height;
   });
-  pages.at(-1)?.push(gap(room - foot.height), foot);
-  return pages;
+  const last = pages.pop();
+  return last ? [...pages, [...spread(last, room - foot.height), foot]] : [];
 }

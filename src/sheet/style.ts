@@ -24,8 +24,9 @@ export const type = {
   corner: { font: 'display', size: 12, leading: 18 },
   heading: { font: 'display', size: 9, leading: 13, color: ink.grey },
   name: { font: 'bold', size: 11, leading: 15 },
-  body: { font: 'regular', size: 8.5, leading: 11.5 },
-  strong: { font: 'bold', size: 8.5, leading: 11.5 },
-  label: { font: 'regular', size: 7.5, leading: 11.5, color: ink.grey },
+  body: { font: 'regular', size: 9, leading: 12.5 },
+  prose: { font: 'regular', size: 8, leading: 11 },
+  strong: { font: 'bold', size: 8.5, leading: 12.5 },
+  label: { font: 'regular', size: 7.5, leading: 12.5, color: ink.grey },
   small: { font: 'regular', size: 7, leading: 9.5, color: ink.grey },
 } satisfies Record<string, TextStyle>;

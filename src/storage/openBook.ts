@@ -13,7 +13,7 @@ const pragmas = [
   'recursive_triggers = ON',
   // A deleted customer must not stay readable in the file's free pages.
   'secure_delete = ON',
-  // Android gives SQLite no temporary folder.
+  // SQLite may find no temporary folder on Android, which fails a large sort or cascade.
   'temp_store = MEMORY',
   // 16 MB keeps the search indexes of a very large book in memory.
   'cache_size = -16000',

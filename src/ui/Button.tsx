@@ -15,7 +15,7 @@ const looks = {
 
 export type ButtonKind = keyof typeof looks;
 
-interface Props extends Pick<TouchProps, 'label' | 'onPress'> {
+export interface ButtonProps extends Pick<TouchProps, 'label' | 'onPress' | 'disabled'> {
   /** Shown in place of the label, where its surroundings already say the rest. */
   text?: string;
   kind?: ButtonKind;
@@ -47,8 +47,8 @@ export function Button({
   grow,
   label,
   text = label,
-  onPress,
-}: Props): ReactNode {
+  ...touch
+}: ButtonProps): ReactNode {
   const palette = usePalette();
   const { fill, edge, ink } = looks[kind];
   const colours = {
@@ -58,7 +58,7 @@ export function Button({
   return (
     <Touch
       label={label}
-      onPress={onPress}
+      {...touch}
       aria-busy={busy}
       style={[
         styles.centred,

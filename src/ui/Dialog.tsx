@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { useBackButton } from './overlays';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { column, radius, space } from './tokens';
+import { useElapsed } from './useElapsed';
 
 interface Props {
   title: string;
@@ -57,4 +58,11 @@ export function Dialog({ title, message, dismiss, children }: Props): ReactNode 
       </View>
     </View>
   );
+}
+
+const doubleTapMs = 400;
+
+/** Wakes a moment after it appears, so that the second half of a double tap confirms nothing. */
+export function ConfirmButton(props: ButtonProps): ReactNode {
+  return <Button disabled={!useElapsed(doubleTapMs)} {...props} />;
 }

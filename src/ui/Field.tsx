@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
   },
   paragraph: {
-    minHeight: 88,
+    minHeight: 68,
     maxHeight: 220,
     paddingTop: space.m,
     paddingBottom: space.m,

@@ -25,7 +25,7 @@ export interface ScreenProps {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...column, minHeight: 60, paddingHorizontal: space.xs, paddingVertical: space.xs },
+  bar: { ...column, minHeight: 68, paddingHorizontal: space.xs, paddingVertical: space.s },
   tools: { ...column, paddingHorizontal: space.l, paddingBottom: space.m },
   footer: { ...column, paddingHorizontal: space.l, paddingVertical: space.m },
   content: { ...column, padding: space.l, paddingBottom: space.xl, gap: 20 },

@@ -13,6 +13,7 @@ export const common = {
   closeMenu: 'Close menu',
   loading: 'Loading',
   tryAgain: 'Try again',
+  showMore: 'Show more ({{hidden}})',
   notSet: 'Not set',
   failed: 'That did not work',
   notSaved: 'Not saved',

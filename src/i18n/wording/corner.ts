@@ -39,6 +39,7 @@ export const corner = (v: Vocabulary) => ({
   clearTitle: 'Clear this wheel?',
   clearMessage: 'Its action, readings and note are removed from this job.',
   overwriteTitle: 'Overwrite what is recorded?',
+  overwriteMessage: 'Saving replaces these entries on other wheels.',
   overwrite: 'Overwrite',
   others: {
     title: 'Same work on other wheels',

@@ -43,7 +43,6 @@ export const vehicle = (v: Vocabulary) => ({
   car: `Car or van up to ${v.weight}`,
   excluded: `Motorcycle, or over ${v.weight}`,
   notCovered: 'Not covered',
-  showMore: 'Show more ({{count}})',
   history: 'Tread history',
   noHistory: 'Readings from finished jobs will show here, wheel by wheel.',
   noReadings: 'No readings yet',

@@ -5,12 +5,13 @@ import { joinPresent } from '../../domain/text';
 import { useCustomer } from '../../state/customers';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { Row, Section } from '../../ui/layout';
+import { Row, RowCard, Section, Stack } from '../../ui/layout';
 import { TouchRow } from '../../ui/rows';
+import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
-import { Fleet } from '../shared/Fleet';
 import { Page } from '../shared/Page';
 import { useNav, type RouteOf } from '../shared/routes';
+import { useFirstFew } from '../shared/useFirstFew';
 import { useStartJobOn } from '../shared/useGoToJob';
 import { VehicleName } from '../shared/VehicleRow';
 import { WaitingPage } from '../shared/Waiting';
@@ -25,8 +26,9 @@ export function CustomerScreen({ route }: RouteOf<'Customer'>): ReactNode {
   const nav = useNav();
   const start = useStartJobOn();
   const read = useCustomer(id);
+  const [vehicles, showMore] = useFirstFew(read.data?.vehicles ?? [], 6);
   if (!read.data) return <WaitingPage read={read} />;
-  const { customer, vehicles } = read.data;
+  const { customer } = read.data;
 
   const vehicleRow = (vehicle: Vehicle): ReactNode => (
     <Row key={vehicle.id} style={{ gap: 0, paddingRight: space.s, paddingVertical: space.xs }}>
@@ -46,18 +48,25 @@ export function CustomerScreen({ route }: RouteOf<'Customer'>): ReactNode {
     </Row>
   );
   return (
-    <Page title={customer.name} actions={<CustomerActions customer={customer} />}>
+    <Page title={t('sheet.customer')} actions={<CustomerActions customer={customer} />}>
       <PastJobs scope={{ kind: 'customer', id }}>
-        <ContactCard customer={customer} />
+        <Stack gap="m">
+          <Text kind="title" role="heading" aria-level={2}>
+            {customer.name}
+          </Text>
+          <ContactCard customer={customer} />
+        </Stack>
         <Section title={t('customer.vehicles')}>
-          <Fleet vehicles={vehicles} row={vehicleRow}>
+          <RowCard>
+            {vehicles.map(vehicleRow)}
+            {showMore}
             <Button
               kind="quiet"
               icon="add"
               label={t('vehicle.add')}
               onPress={() => nav.navigate('EditVehicle', { customerId: id })}
             />
-          </Fleet>
+          </RowCard>
         </Section>
       </PastJobs>
     </Page>

@@ -12,6 +12,7 @@ import { Card, Row, Section, Stack } from '../../ui/layout';
 import { Meter } from '../../ui/Meter';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { useFirstFew } from '../shared/useFirstFew';
 import { useRegion, useWords } from '../shared/words';
 
 /** A full bar: a little over a new car tire. */
@@ -65,6 +66,7 @@ function CornerHistory({
   visits: PastCorner[];
 }): ReactNode {
   const t = useWords();
+  const [latest, showMore] = useFirstFew(visits, 4);
   return (
     <Card gap="m" role="group" aria-label={t(`corner.label.${position}`)}>
       <Row>
@@ -73,9 +75,10 @@ function CornerHistory({
           {visits.length > 0 ? t(`corner.name.${position}`) : t('vehicle.noReadings')}
         </Text>
       </Row>
-      {visits.map((corner) => (
+      {latest.map((corner) => (
         <Visit key={corner.jobId} corner={corner} />
       ))}
+      {showMore}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { useOpenJob } from '../../state/openJob';
 import { usePreloadedSheetMaker, useUnprintable } from '../../state/sheets';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Card, Divider, Row } from '../../ui/layout';
+import { Card, Divider, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Body } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -39,10 +39,10 @@ function Summary(): ReactNode {
       </Row>
       <Divider />
       {Array.from(new Set(corners.map(workAt)), (work) => (
-        <Text key={work}>
+        <Stack key={work}>
           <Text kind="heading">{wheelsWith(work).join(', ')}</Text>
-          {`  ${work}`}
-        </Text>
+          <Text>{work}</Text>
+        </Stack>
       ))}
     </Card>
   );

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useCustomer } from '../../state/customers';
 import { Button } from '../../ui/Button';
+import { RowCard } from '../../ui/layout';
 import { Body } from '../../ui/Screen';
-import { Fleet } from '../shared/Fleet';
 import { Page } from '../shared/Page';
 import { useNav, type RouteOf } from '../shared/routes';
+import { useFirstFew } from '../shared/useFirstFew';
 import { useStartJobOn } from '../shared/useGoToJob';
 import { StartJobRow } from '../shared/VehicleRow';
 import { Waiting } from '../shared/Waiting';
@@ -15,6 +16,7 @@ export function PickVehicleScreen({ route }: RouteOf<'PickVehicle'>): ReactNode 
   const nav = useNav();
   const { customerId } = route.params;
   const read = useCustomer(customerId);
+  const [vehicles, showMore] = useFirstFew(read.data?.vehicles ?? [], 30);
   const start = useStartJobOn();
   return (
     <Page
@@ -31,15 +33,15 @@ export function PickVehicleScreen({ route }: RouteOf<'PickVehicle'>): ReactNode 
     >
       <Body>
         {read.data ? (
-          <Fleet
-            vehicles={read.data.vehicles}
-            row={(vehicle) => (
+          <RowCard>
+            {vehicles.map((vehicle) => (
               <StartJobRow key={vehicle.id} vehicle={vehicle} onStart={start.run} />
-            )}
-          />
+            ))}
+            {showMore}
+          </RowCard>
         ) : (
           <Waiting read={read} />
-        )}
+        )}{' '}
       </Body>
     </Page>
   );

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { isSignature, type Point, type Stroke } from '../../domain/signature';
@@ -31,11 +31,9 @@ export function useSigning(): Signing {
   return { strokes, setStrokes, check, refused: checked === strokes && !isSignature(strokes) };
 }
 
-const height = 180;
-
 const styles = StyleSheet.create({
   area: { ...column, paddingHorizontal: space.l, paddingBottom: space.m },
-  pad: { height, borderRadius: radius.l, borderWidth: 2, overflow: 'hidden' },
+  pad: { borderRadius: radius.l, borderWidth: 2, overflow: 'hidden' },
   line: { position: 'absolute', left: space.xl, right: space.xl, bottom: 44, height: 1 },
 });
 
@@ -47,6 +45,7 @@ export function SignaturePad({ signing, prompt }: { signing: Signing; prompt: st
   const t = useWords();
   const { paper, outline, danger } = usePalette();
   const { strokes, setStrokes, refused } = signing;
+  const height = Math.min(240, useWindowDimensions().height / 4);
   const touchedAt = useRef(0);
   useBackButton(() => Date.now() - touchedAt.current < edgeStrokeMs);
 
@@ -92,7 +91,10 @@ export function SignaturePad({ signing, prompt }: { signing: Signing; prompt: st
           role="img"
           aria-label={t('sign.pad')}
           collapsable={false}
-          style={[styles.pad, { backgroundColor: paper, borderColor: refused ? danger : outline }]}
+          style={[
+            styles.pad,
+            { height, backgroundColor: paper, borderColor: refused ? danger : outline },
+          ]}
         >
           <View style={[styles.line, { backgroundColor: outline }]} />
           <Svg width="100%" height="100%">

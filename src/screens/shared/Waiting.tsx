@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { errorText } from '../../i18n/problemText';
 import type { Read } from '../../state/reads';
@@ -7,6 +7,7 @@ import { Stack } from '../../ui/layout';
 import { EmptyState } from '../../ui/Notice';
 import { usePalette } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { useElapsed } from '../../ui/useElapsed';
 import { Page } from './Page';
 import { useWords } from './words';
 
@@ -16,11 +17,7 @@ const patienceMs = 250;
 function Spinner(): ReactNode {
   const t = useWords();
   const { muted } = usePalette();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), patienceMs);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useElapsed(patienceMs);
   return (
     slow && (
       <ActivityIndicator

@@ -60,7 +60,7 @@ function details(pen: Pen, corner: Corner, threshold: ThresholdRule, width: numb
     ...tire,
     ...row(t('corner.pressureSet'), shown('pressure')),
     ...row(t('corner.torqueUsed'), shown('torque')),
-    ...text(pen, note, { ...type.body, size: 8, leading: 10.5 }, width),
+    ...text(pen, note, type.prose, width),
   ];
 }
 

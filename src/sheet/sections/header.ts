@@ -6,7 +6,7 @@ import { columns, gap, type Block } from '../blocks';
 import { heading, rule, text, type Pen } from '../pen';
 import { ink, type } from '../style';
 
-function title(pen: Pen, { sheetNumber, frozen, region }: FinishedJob): Block[] {
+export function title(pen: Pen, { sheetNumber, frozen, region }: FinishedJob): Block[] {
   const { t } = pen;
   const replaces =
     frozen.replacesSheet &&
@@ -34,7 +34,8 @@ function title(pen: Pen, { sheetNumber, frozen, region }: FinishedJob): Block[] 
   ];
 }
 
-function parties(
+/** `split` is where the vehicle's column starts. */
+export function parties(
   pen: Pen,
   { frozen: { customer, vehicle }, odometer, orderReference }: FinishedJob,
   split: number,
@@ -59,10 +60,3 @@ function parties(
     [split, party(t('sheet.vehicle'), vehicle.plate, [car], pen.width - split)],
   );
 }
-
-/** `split` is where the vehicle's column starts. */
-export const header = (pen: Pen, job: FinishedJob, split: number): Block[] => [
-  ...title(pen, job),
-  gap(8),
-  parties(pen, job, split),
-];

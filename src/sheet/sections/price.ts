@@ -36,7 +36,6 @@ export function priceLines(pen: Pen, { breakdown, currency }: FinishedJob): Bloc
   });
   return headed(
     [
-      gap(6),
       columns([0, heading(pen, t('price.price'))], ...numbers(titles, type.label)),
       rule(pen, pen.width, 0.6, ink.black),
     ],

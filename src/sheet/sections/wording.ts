@@ -2,18 +2,13 @@ import type { Corner } from '../../domain/records/corner';
 import type { ThresholdRule } from '../../domain/records/thresholdRule';
 import { gap, headed, type Block } from '../blocks';
 import { heading, text, type Pen } from '../pen';
-import { ink, type } from '../style';
+import { type } from '../style';
 import { fitsOnCard } from './cornerCard';
 
 export const threshold = (pen: Pen, rule: ThresholdRule): Block[] =>
   headed(
-    [gap(8), ...heading(pen, pen.t('sheet.threshold'))],
-    text(pen, `${rule.wording} ${pen.t('threshold.singlePoint')}`, {
-      ...type.small,
-      size: 7.5,
-      leading: 10,
-      color: ink.black,
-    }),
+    heading(pen, pen.t('sheet.threshold')),
+    text(pen, `${rule.wording} ${pen.t('threshold.singlePoint')}`, type.prose),
   );
 
 export function notes(pen: Pen, jobNotes: string, corners: Corner[]): Block[] {
@@ -26,8 +21,5 @@ export function notes(pen: Pen, jobNotes: string, corners: Corner[]): Block[] {
         )
       : [],
   );
-  return headed(
-    [gap(6), ...heading(pen, t('job.notes'))],
-    [...text(pen, jobNotes, type.body), ...cornerNotes],
-  );
+  return headed(heading(pen, t('job.notes')), [...text(pen, jobNotes, type.body), ...cornerNotes]);
 }

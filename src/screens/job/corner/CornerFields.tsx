@@ -58,7 +58,6 @@ export function CornerFields({
         label={t(replaced ? 'corner.fittedDot' : 'corner.field.dotCode')}
         {...textField(form, 'dotCode')}
       />
-      <Field kind="paragraph" label={t('corner.note')} {...textField(form, 'note')} />
       {replaced && <FittedField form={form} name="fittedMake" />}
       {replaced && <FittedField form={form} name="fittedSize" />}
       {values.action === 'rotated' && (
@@ -75,6 +74,7 @@ export function CornerFields({
           />
         </Stack>
       )}
+      <Field kind="paragraph" label={t('corner.note')} {...textField(form, 'note')} />
       <OtherWheels position={position} form={form} />
     </>
   );

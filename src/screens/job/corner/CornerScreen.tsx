@@ -73,9 +73,10 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
   const save = useAction(async () => {
     if (problems.action) scroller.current?.scrollTo({ y: 0 });
     if (!fields.check()) return;
-    const message = losses(t, detail.corners, corners.slice(1)).join('\n');
+    const lost = losses(t, detail.corners, corners.slice(1));
+    const message = [t('corner.overwriteMessage'), ...lost].join('\n');
     if (
-      !message ||
+      lost.length === 0 ||
       (await confirm({ title: t('corner.overwriteTitle'), message, yes: t('corner.overwrite') }))
     )
       await store(corners);

@@ -41,6 +41,7 @@ export function ReadingInput<Q extends Quantity>({
       hint={shown?.enteredAs && `${shown.text}, ${shown.enteredAs}`}
       after={
         reading &&
+        field.shownIn === '32nds' &&
         !unitTypedIn(quantity, value) && (
           <Text kind="label" colour="muted">
             {unitSuffix(field.shownIn)}

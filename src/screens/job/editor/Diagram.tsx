@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Position } from '../../../domain/corners';
 import { cornerAt } from '../../../domain/records/corner';
 import { useOpenJob } from '../../../state/openJob';
-import { Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { Asphalt } from '../../../ui/theme';
 import { column, space } from '../../../ui/tokens';
@@ -14,9 +13,18 @@ import { Wheel } from './Wheel';
 
 const styles = StyleSheet.create({
   road: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m, gap: space.s },
-  axles: { ...column, maxWidth: 460, flexDirection: 'row' },
-  middle: { width: '36%', justifyContent: 'center', gap: 2 },
-  car: { aspectRatio: 1 / 2 },
+  vehicle: { ...column, maxWidth: 400, minHeight: 284, gap: space.l },
+  axle: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
+  middle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '32%',
+    width: '36%',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  car: { height: 266 },
 });
 
 export const Diagram = memo(function Diagram(): ReactNode {
@@ -34,11 +42,7 @@ export const Diagram = memo(function Diagram(): ReactNode {
   );
   return (
     <Asphalt style={styles.road}>
-      <View style={styles.axles}>
-        <Stack fill gap="l">
-          {wheel('FL')}
-          {wheel('RL')}
-        </Stack>
+      <View style={styles.vehicle}>
         <View style={styles.middle}>
           <Text kind="caps" colour="muted" centred>
             {t('corner.front')}
@@ -47,10 +51,14 @@ export const Diagram = memo(function Diagram(): ReactNode {
             <Car corners={corners} />
           </View>
         </View>
-        <Stack fill gap="l">
+        <View style={styles.axle}>
+          {wheel('FL')}
           {wheel('FR')}
+        </View>
+        <View style={styles.axle}>
+          {wheel('RL')}
           {wheel('RR')}
-        </Stack>
+        </View>
       </View>
       <Text kind="small" colour="muted" centred>
         {t(corners.some(({ treadValue }) => treadValue) ? 'corner.singlePoints' : 'job.tapAWheel')}

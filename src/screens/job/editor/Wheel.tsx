@@ -28,13 +28,13 @@ const shoulders = [16, 27, 38, 49, 60, 71, 82]
 
 const styles = StyleSheet.create({
   wheel: {
-    flexGrow: 1,
+    width: '32%',
     minHeight: 124,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     paddingVertical: space.m,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: '1.5%',
     borderRadius: 22,
     borderWidth: 2,
     overflow: 'hidden',

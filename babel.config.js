@@ -15,4 +15,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Jest runs CommonJS, where import() has to become require(). Metro handles it by itself.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -1,10 +1,11 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { Refusal } from '../domain/refusal';
-import { mediaList } from './format';
 import { JsonScanner, type NextChunk } from './jsonScanner';
 
 export interface MemberVisitor {
+  /** A list whose items the visitor accepts only as ASCII, which spares them the UTF-8 decoding. */
+  asciiList?: string;
   /** A member that is not a list. */
   value(key: string, value: unknown): void;
   listStart(key: string): void;
@@ -23,7 +24,6 @@ export async function readMembers(nextChunk: NextChunk, visit: MemberVisitor): P
     throw (await scanner.peek()) ? badJson() : new Refusal('backupCutShort');
   }
 
-  /** Media entries are ASCII, and most of the file, so they are spared the decoding. */
   async function parse(where: string, isAscii: boolean = false): Promise<unknown> {
     const json = await scanner.value(where);
     try {
@@ -52,11 +52,11 @@ export async function readMembers(nextChunk: NextChunk, visit: MemberVisitor): P
     visit.listStart(key);
     await commaSeparated(']', async (index) => {
       const where = `${key}[${index}]`;
-      await visit.item(key, await parse(where, key === mediaList), where);
+      await visit.item(key, await parse(where, key === visit.asciiList), where);
     });
   }
 
-  for (const byte of byteOrderMark) await scanner.skip(byte);
+  await scanner.skipPrefix(byteOrderMark);
   if (!(await scanner.peek())) throw new Refusal('backupEmpty');
   if (!(await scanner.skip('{'))) throw new Refusal('notABackup');
   await commaSeparated('}', readMember);

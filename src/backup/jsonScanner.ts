@@ -42,6 +42,16 @@ export class JsonScanner {
     return this.passed + this.at;
   }
 
+  /** Passes over these bytes if the file starts with them. */
+  async skipPrefix(prefix: string): Promise<void> {
+    while (this.text.length < prefix.length) {
+      const chunk = await this.nextChunk();
+      if (chunk === null) break;
+      this.text += chunk;
+    }
+    if (this.text.startsWith(prefix)) this.at = prefix.length;
+  }
+
   /** The next character that is not white space, left unread; '' at the end of the file. */
   async peek(): Promise<string> {
     do {

@@ -116,7 +116,7 @@ export async function readBackup(
         held = error;
       }
     }
-    await readMembers(chunks, { value, listStart: meet, item });
+    await readMembers(chunks, { asciiList: mediaList, value, listStart: meet, item });
   }, mediaNames.add);
 
   if (!('formatVersion' in header)) throw new Refusal('notABackup');

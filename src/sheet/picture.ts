@@ -37,6 +37,16 @@ function drawStrokes({ doc }: Pen, strokes: Stroke[], frame: Box): void {
     .restore();
 }
 
+/** A photo's or logo's width over its height, the right way up. That of a usual photo if it is lost. */
+export function aspectOf({ doc }: Pen, media: SheetMedia, name: string): number {
+  try {
+    const { width, height, orientation } = doc.openImage(media.get(name) ?? new Uint8Array());
+    return orientation > 4 ? height / width : width / height;
+  } catch {
+    return 4 / 3;
+  }
+}
+
 /** A photo, logo or signature fitted to a frame. A lost or unreadable file costs only itself. */
 export const picture = (
   pen: Pen,

@@ -5,10 +5,11 @@ import { dropStaging } from './staging/tables';
 
 const batchSize = 200;
 
+// The + takes away the column's affinity, which would stop SQLite using an index on an expression.
 const isUsed = sql<number>`(${sql.join(
   mediaReferences.map(
     ([table, path]) =>
-      sql`EXISTS (SELECT 1 FROM ${sql.table(table)} WHERE ${sql.raw(path)} = looseMedia.path)`,
+      sql`EXISTS (SELECT 1 FROM ${sql.table(table)} WHERE ${sql.raw(path)} = +looseMedia.path)`,
   ),
   sql` OR `,
 )})`;

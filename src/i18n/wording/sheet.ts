@@ -18,7 +18,7 @@ export const sheet = (v: Vocabulary) => ({
   fittedDot: `DOT, fitted ${v.tire}`,
   ownDot: `DOT, this ${v.tire}`,
   movedFrom: 'Moved from',
-  seeNotes: 'See this corner’s note under Notes.',
+  seeNotes: 'See under Notes.',
   threshold: 'Tread figure used',
   customerSignature: 'Customer’s signature',
   signedBy: 'Signed by',

@@ -12,9 +12,9 @@ const padding = 7;
 const labelWidth = 60;
 const headHeight = type.corner.leading;
 
-/** A longer note would stretch the drawing, so it goes under Notes, where it can cross pages. */
-export const fitsOnCard = (note: string): boolean =>
-  note.length <= 140 && note.split('\n').length <= 3;
+/** Longer text would stretch the drawing, so it goes under Notes, where it can cross pages. */
+export const fitsOnCard = (words: string): boolean =>
+  words.length <= 100 && words.split('\n').length <= 3;
 
 function details(pen: Pen, corner: Corner, threshold: ThresholdRule, width: number): Block[] {
   const { t } = pen;
@@ -27,6 +27,7 @@ function details(pen: Pen, corner: Corner, threshold: ThresholdRule, width: numb
           ),
         ]
       : [];
+  const onCard = (words: string): string => (fitsOnCard(words) ? words : t('sheet.seeNotes'));
   const shown = (quantity: Quantity): string | null => {
     const reading = readingOf(corner, quantity);
     return reading && formatReading(reading);
@@ -43,7 +44,7 @@ function details(pen: Pen, corner: Corner, threshold: ThresholdRule, width: numb
           ...row(t('sheet.removed'), removed),
           ...comparison,
           ...[gap(2), rule(pen, width), gap(2)],
-          ...row(t('sheet.fitted'), fittedTire(corner) || t('sheet.replacement')),
+          ...row(t('sheet.fitted'), onCard(fittedTire(corner)) || t('sheet.replacement')),
           ...row(t('sheet.fittedDot'), corner.dotCode),
         ]
       : [
@@ -55,12 +56,11 @@ function details(pen: Pen, corner: Corner, threshold: ThresholdRule, width: numb
           ...comparison,
           ...row(t('sheet.ownDot'), corner.dotCode),
         ];
-  const note = corner.note && (fitsOnCard(corner.note) ? corner.note : t('sheet.seeNotes'));
   return [
     ...tire,
     ...row(t('corner.pressureSet'), shown('pressure')),
     ...row(t('corner.torqueUsed'), shown('torque')),
-    ...text(pen, note, type.prose, width),
+    ...text(pen, onCard(corner.note ?? ''), type.prose, width),
   ];
 }
 

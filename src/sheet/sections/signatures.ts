@@ -3,7 +3,7 @@ import type { Business } from '../../domain/records/profile';
 import { joinPresent } from '../../domain/text';
 import { columns, gap, stack, type Block } from '../blocks';
 import { rule, text, type Pen } from '../pen';
-import { picture, type SheetMedia } from '../picture';
+import { aspectOf, picture, type SheetMedia } from '../picture';
 import { ink, type } from '../style';
 
 const signatureHeight = 36;
@@ -36,22 +36,15 @@ export function customerSignature(
   return signature(pen, media, job.customerSignaturePath, caption, width);
 }
 
-/** How wide the logo comes out in its frame, so that the name can stand right beside it. */
-function logoWidth({ doc }: Pen, bytes: Uint8Array | null | undefined): number {
-  try {
-    const { width, height, orientation } = doc.openImage(bytes ?? new Uint8Array());
-    return Math.min(logo.width, logo.height * (orientation > 4 ? height / width : width / height));
-  } catch {
-    return logo.width / 2;
-  }
-}
-
 /** The business's name, logo and signature, for the foot of the sheet. */
 export function businessFoot(pen: Pen, business: Business, media: SheetMedia): Block {
   const { t } = pen;
   const { logoPath, signaturePath } = business;
   const signatureWidth = signaturePath ? 130 : 0;
-  const frame = { width: logoPath ? logoWidth(pen, media.get(logoPath)) : 0, height: logo.height };
+  const frame = {
+    width: logoPath ? Math.min(logo.width, logo.height * aspectOf(pen, media, logoPath)) : 0,
+    height: logo.height,
+  };
   const left = logoPath ? frame.width + 12 : 0;
   const width = pen.width - left - signatureWidth - 12;
   const details = [

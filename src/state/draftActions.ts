@@ -23,9 +23,11 @@ export function useReturnHere(position?: Position): void {
   );
 }
 
+/** Is told how many more photos the job can take. */
+type PickPhotos = (room: number) => Promise<FilePath[]>;
+
 interface DraftActions {
-  /** `pick` is told how many more photos the job can take. */
-  addPhotos(stage: Stage, pick: (room: number) => Promise<FilePath[]>): Promise<void>;
+  addPhotos(stage: Stage, pick: PickPhotos): Promise<void>;
   removePhoto(id: string): Promise<void>;
   setState(usState: string): Promise<void>;
   findBlocker(): Promise<Blocker | null>;
@@ -40,26 +42,29 @@ export function useDraftActions(): DraftActions {
   const jobId = useOpenJob(({ detail }) => detail.job.id);
   const flush = useOpenJob((job) => job.flush);
   const reload = useOpenJob((job) => job.reload);
+  const withPhotos = useOpenJob((job) => job.withPhotos);
+
+  async function addPhotos(stage: Stage, pick: PickPhotos): Promise<void> {
+    const room = await roomForPhotos(db, jobId);
+    // Android may end the app while the camera is in front.
+    await flush();
+    await markPlace(session, { jobId, takingPhoto: true });
+    const failures: unknown[] = [];
+    try {
+      for (const path of await pick(room)) {
+        await readPickedImage(files, path, 'photo')
+          .then((jpeg) => write((book) => addPhoto(book, jobId, stage, jpeg)))
+          .catch((error: unknown) => failures.push(error));
+      }
+    } finally {
+      await markPlace(session, { jobId });
+    }
+    await reload();
+    if (failures.length > 0) throw failures[0];
+  }
 
   return {
-    async addPhotos(stage, pick) {
-      const room = await roomForPhotos(db, jobId);
-      // Android may end the app while the camera is in front.
-      await flush();
-      await markPlace(session, { jobId, takingPhoto: true });
-      const failures: unknown[] = [];
-      try {
-        for (const path of await pick(room)) {
-          await readPickedImage(files, path, 'photo')
-            .then((jpeg) => write((book) => addPhoto(book, jobId, stage, jpeg)))
-            .catch((error: unknown) => failures.push(error));
-        }
-      } finally {
-        await markPlace(session, { jobId });
-      }
-      await reload();
-      if (failures.length > 0) throw failures[0];
-    },
+    addPhotos: (stage, pick) => withPhotos(() => addPhotos(stage, pick)),
     async removePhoto(id) {
       await writeAndTidy(() => deletePhoto(db, id));
       await reload();
@@ -70,7 +75,7 @@ export function useDraftActions(): DraftActions {
     },
     async findBlocker() {
       await flush();
-      return finishBlocker(await reload());
+      return finishBlocker(await withPhotos(reload));
     },
     async finish(signature) {
       await flush();

@@ -5,7 +5,7 @@ import { jobFormOf } from '../domain/forms/jobForm';
 import type { Corner } from '../domain/records/corner';
 import type { CornerForm, JobForm } from '../domain/records/draftForm';
 import type { JobDetail } from '../domain/records/job';
-import { takeTurns } from '../domain/turns';
+import { takeTurns, type InTurn } from '../domain/turns';
 import { saveCorners, saveDraftForm } from '../storage/drafts';
 import { getJobDetail } from '../storage/jobs';
 import { present } from './context';
@@ -27,6 +27,8 @@ export interface OpenJob {
   /** Ends a corner sheet by storing these corners. With none, its corner is cleared. */
   saveCorners(position: Position, corners: Corner[]): Promise<void>;
   reload(): Promise<JobDetail>;
+  /** Adding photos and Finish take turns here, so that no photo arrives after the signature. */
+  withPhotos: InTurn;
 }
 
 function withCorner(form: JobForm, position: Position, corner: CornerForm | null): JobForm {
@@ -45,6 +47,7 @@ export function createOpenJob(session: Session, detail: JobDetail): StoreApi<Ope
     detail,
     form: stored,
     saveError: null,
+    withPhotos: takeTurns(),
 
     edit(changes) {
       set({ form: { ...get().form, ...changes } });

@@ -13,6 +13,8 @@ export interface Read<T> {
 }
 
 export interface PagedRead<Row> extends Read<Row[]> {
+  /** The rows on show are about to change. */
+  busy: boolean;
   loadMore(): void;
 }
 
@@ -44,7 +46,7 @@ export function usePages<Row, Next>(
   read: (after: Next | null) => Promise<{ rows: Row[]; next: Next | null }>,
   enabled: boolean = true,
 ): PagedRead<Row> {
-  const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
+  const { data, error, refetch, fetchNextPage, hasNextPage, isFetching } = useInfiniteQuery({
     queryKey: key,
     queryFn: ({ pageParam }) => read(pageParam as Next | null),
     initialPageParam: null as Next | null,
@@ -56,6 +58,7 @@ export function usePages<Row, Next>(
     data: useMemo(() => data?.pages.flatMap(({ rows }) => rows), [data]),
     error,
     retry: () => void refetch(),
+    busy: isFetching,
     loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
   };
 }

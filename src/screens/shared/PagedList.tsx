@@ -17,7 +17,7 @@ export function PagedList<Row>({ read, view, header, empty, ...list }: Props<Row
   const ref = useRef<FlashListRef<Row>>(null);
   useEffect(() => ref.current?.scrollToTop({ animated: false }), [view]);
   return (
-    <View style={[column, { flex: 1 }]}>
+    <View aria-busy={read.busy} style={[column, { flex: 1 }]}>
       <FlashList
         ref={ref}
         data={read.data}

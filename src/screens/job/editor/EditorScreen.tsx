@@ -53,7 +53,7 @@ export function EditorScreen({ route }: RouteOf<'Editor'>): ReactNode {
       footer={
         <>
           <SaveFailure />
-          <Button kind="main" label={t('job.finish')} onPress={finish.run} />
+          <Button kind="main" label={t('job.finish')} busy={finish.busy} onPress={finish.run} />
         </>
       }
     >

@@ -1,4 +1,4 @@
-// The documented calls that we use and that these libraries' published types lack.
+// The calls that we use and that these libraries' published types lack.
 
 declare module 'png-js' {
   export default class PNG {
@@ -15,6 +15,10 @@ declare module 'pdfkit/output' {
 }
 
 declare namespace PDFKit.Mixins {
+  interface PDFFont {
+    registerFont(name: string, parsedByFontkit: object): this;
+  }
+
   interface PDFImage {
     image(src: Uint8Array, x: number, y: number, options: ImageOption): this;
     openImage(src: Uint8Array): { width: number; height: number; orientation: number };

@@ -170,6 +170,6 @@ export interface Ports {
   analytics: Analytics;
   ads: AdSource;
   now(): Date;
-  /** A random UUID. */
+  /** A version 7 UUID. These sort by time, which keeps recent records together on the disk. */
   newId(): string;
 }

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 } from 'uuid';
 import type { BookPorts } from '../src/storage/book';
 import { nodeDatabases } from './nodeDatabases';
 import { nodeFiles } from './nodeFiles';
@@ -8,5 +8,5 @@ export const nodePorts = (root: string): BookPorts => ({
   databases: nodeDatabases(root),
   files: nodeFiles(root),
   now: () => new Date(),
-  newId: () => randomUUID(),
+  newId: () => v7(),
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { v4, v7 } from 'uuid';
 import { version } from '../../package.json';
 import type { Ports } from '../../src/ports';
 import { createHttpAds } from '../../src/services/httpAds';
@@ -18,7 +19,7 @@ export function browserPorts(): Ports {
   const basics = {
     keyValue: AsyncStorage,
     now: () => new Date(),
-    newId: () => crypto.randomUUID(),
+    newId: () => v7(),
   };
   const library = standInLibrary(keepScaled);
   return {
@@ -32,7 +33,12 @@ export function browserPorts(): Ports {
       openAppSettings: async () => window.alert('A phone opens the app’s page in Settings here.'),
     },
     billing: standInStore(),
-    analytics: createHttpAnalytics({ ...basics, backendUrl, app: { version, platform: 'web' } }),
+    analytics: createHttpAnalytics({
+      ...basics,
+      backendUrl,
+      randomId: () => v4(),
+      app: { version, platform: 'web' },
+    }),
     ads: backendUrl ? createHttpAds(backendUrl) : sampleAds(),
   };
 }

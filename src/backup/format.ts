@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { limits } from '../domain/limits';
-import { instant, mediaName } from '../domain/records/fields';
+import { instant } from '../domain/records/fields';
 import { sheetNumber } from '../domain/records/job';
 import { Refusal } from '../domain/refusal';
 import { recordSchemas, type RecordTable } from '../storage/schema';
@@ -28,18 +28,6 @@ export const recordLists = new Map<string, RecordTable>([
 ]);
 
 export const mediaList = 'media';
-
-export const mediaEntrySchema = z.discriminatedUnion('lost', [
-  z.object({ path: mediaName, lost: z.literal(true) }),
-  z.object({
-    path: mediaName,
-    lost: z.literal(false).optional(),
-    size: z.int().min(0),
-    sha256: z.string().regex(/^[\da-f]{64}$/),
-    base64: z.string(),
-  }),
-]);
-export type MediaEntry = z.infer<typeof mediaEntrySchema>;
 
 export const recordTooLarge = (what: string): Refusal =>
   new Refusal('backupRecordTooLarge', { what, max: limits.backupRecordBytes / 2 ** 20 });

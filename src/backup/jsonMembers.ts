@@ -3,9 +3,14 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 import { Refusal } from '../domain/refusal';
 import { JsonScanner, type NextChunk } from './jsonScanner';
 
+/** Takes one value's bytes, one character a byte. */
+type Parser = (json: string) => unknown;
+
+const parseJson: Parser = (json) => JSON.parse(utf8toString(latin1fromString(json)));
+
 export interface MemberVisitor {
-  /** A list whose items the visitor accepts only as ASCII, which spares them the UTF-8 decoding. */
-  asciiList?: string;
+  /** By list, what to parse its items with, if not `parseJson`. */
+  parsers?: Map<string, Parser>;
   /** A member that is not a list. */
   value(key: string, value: unknown): void;
   listStart(key: string): void;
@@ -24,10 +29,10 @@ export async function readMembers(nextChunk: NextChunk, visit: MemberVisitor): P
     throw (await scanner.peek()) ? badJson() : new Refusal('backupCutShort');
   }
 
-  async function parse(where: string, isAscii: boolean = false): Promise<unknown> {
+  async function parse(where: string, parser: Parser = parseJson): Promise<unknown> {
     const json = await scanner.value(where);
     try {
-      return JSON.parse(isAscii ? json : utf8toString(latin1fromString(json)));
+      return parser(json);
     } catch {
       throw badJson();
     }
@@ -52,7 +57,7 @@ export async function readMembers(nextChunk: NextChunk, visit: MemberVisitor): P
     visit.listStart(key);
     await commaSeparated(']', async (index) => {
       const where = `${key}[${index}]`;
-      await visit.item(key, await parse(where, key === visit.asciiList), where);
+      await visit.item(key, await parse(where, visit.parsers?.get(key)), where);
     });
   }
 

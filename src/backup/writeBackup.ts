@@ -4,13 +4,13 @@ import type { FilePath, Files } from '../ports';
 import { recordSchemas, type Records, type RecordTable } from '../storage/schema';
 import {
   headerSchema,
-  mediaEntrySchema,
   mediaList,
   recordLists,
   recordTooLarge,
   validated,
   type Header,
 } from './format';
+import { mediaEntryJson } from './mediaEntry';
 import { overlapping } from './overlap';
 
 /** What goes into a backup. It must not change while it is being written. */
@@ -34,16 +34,6 @@ interface Piece {
 const piece = (json: string): Piece => ({ json, bytes: utf8fromString(json).length });
 
 const flushBytes = 256 * 1024;
-
-/** Null if the file is gone. Base64 needs no escaping, so it is spliced in and not stringified. */
-async function mediaEntry(files: Files, name: string, path: FilePath): Promise<Piece | null> {
-  const size = await files.size(path);
-  if (size === null) return null;
-  const [base64, sha256] = await Promise.all([files.readBase64(path), files.sha256(path)]);
-  validated(mediaEntrySchema, { path: name, size, sha256, base64 }, mediaList);
-  const json = `{"path":"${name}","size":${size},"sha256":"${sha256}","base64":"${base64}"}`;
-  return { json, bytes: json.length };
-}
 
 /** Writes one record to a line, and gives the names of the media files that were missing. */
 export async function writeBackup(
@@ -98,9 +88,10 @@ export async function writeBackup(
   }
 
   async function entryOrLoss(name: string, file: FilePath): Promise<Piece> {
-    const entry = await mediaEntry(files, name, file);
-    if (!entry) lost.push(name);
-    return entry ?? piece(JSON.stringify({ path: name, lost: true }));
+    const json = await mediaEntryJson(files, name, file);
+    if (json) return { json, bytes: json.length };
+    lost.push(name);
+    return piece(JSON.stringify({ path: name, lost: true }));
   }
   await putList(mediaList, (putItem) =>
     overlapping<Piece>(

@@ -37,17 +37,16 @@ export function isSignature(strokes: Stroke[]): boolean {
   return reaches.reduce((ink, reach) => (reach >= shortestMark ? ink + reach : ink), 0) >= leastInk;
 }
 
-/** SVG path data that curves through the midpoints, so that a quick hand leaves no corners. */
-export const strokePath = (stroke: Stroke): string =>
-  stroke
-    .map(([x, y], index) => {
-      const next = stroke[index + 1];
-      const start = index === 0 ? `M${x} ${y}` : '';
-      if (!next) return `${start}L${x} ${y}`;
-      const middle = `${((x + next[0]) / 2).toFixed(2)} ${((y + next[1]) / 2).toFixed(2)}`;
-      return `${start}Q${x} ${y} ${middle}`;
-    })
-    .join('');
+type Curve = [controlX: number, controlY: number, endX: number, endY: number];
+
+/** Quadratic curves from the stroke's first point through its midpoints, so that a quick hand leaves no corners. */
+export const curvesOf = (stroke: Stroke): Curve[] =>
+  stroke.map((point, index) => {
+    const next = stroke[index + 1] ?? point;
+    return [point[0], point[1], (point[0] + next[0]) / 2, (point[1] + next[1]) / 2];
+  });
+
+export const strokePath = (stroke: Stroke): string => `M${stroke[0]}Q${curvesOf(stroke).join('Q')}`;
 
 export const isStrokesFile = (mediaName: string): boolean => mediaName.endsWith('.json');
 

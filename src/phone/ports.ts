@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { v4 as uuid } from 'uuid';
+import { v4, v7 } from 'uuid';
 import { version } from '../../package.json';
 import type { Ports } from '../ports';
 import { createHttpAds } from '../services/httpAds';
@@ -18,7 +18,6 @@ import { sharing } from './sharing';
 export function phonePorts(backendUrl: string | null): Ports {
   const keyValue = createAsyncStorage('device');
   const now = (): Date => new Date();
-  const newId = (): string => uuid();
   const app = { version, platform: Platform.OS };
   return {
     databases,
@@ -31,9 +30,9 @@ export function phonePorts(backendUrl: string | null): Ports {
     PdfView,
     links,
     billing: createBilling(),
-    analytics: createHttpAnalytics({ backendUrl, keyValue, now, newId, app }),
+    analytics: createHttpAnalytics({ backendUrl, keyValue, now, randomId: () => v4(), app }),
     ads: createHttpAds(backendUrl),
     now,
-    newId,
+    newId: () => v7(),
   };
 }

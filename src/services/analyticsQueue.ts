@@ -19,6 +19,11 @@ const queuedSchema = z.object({
 });
 export type QueuedEvent = z.infer<typeof queuedSchema>;
 
+export interface QueuePorts extends Pick<Ports, 'keyValue' | 'now'> {
+  /** A UUID that says nothing, not even when it was made. */
+  randomId(): string;
+}
+
 export interface Batch {
   installId: string;
   events: QueuedEvent[];
@@ -42,11 +47,7 @@ function parseQueue(stored: string | null): QueuedEvent[] {
 }
 
 /** The events that wait to be sent, kept where they survive a relaunch. */
-export function createAnalyticsQueue({
-  keyValue,
-  now,
-  newId,
-}: Pick<Ports, 'keyValue' | 'now' | 'newId'>): AnalyticsQueue {
+export function createAnalyticsQueue({ keyValue, now, randomId }: QueuePorts): AnalyticsQueue {
   const inTurn = takeTurns();
   const isEnabled = async (): Promise<boolean> => (await keyValue.getItem(keys.optOut)) !== 'true';
 
@@ -62,14 +63,14 @@ export function createAnalyticsQueue({
   async function installId(): Promise<string> {
     const known = await keyValue.getItem(keys.installId);
     if (known) return known;
-    const id = newId();
+    const id = randomId();
     await keyValue.setItem(keys.installId, id);
     return id;
   }
 
   return {
     async add(event) {
-      const queued = { ...event, id: newId(), at: now().getTime() };
+      const queued = { ...event, id: randomId(), at: now().getTime() };
       await inTurn(() => change((events) => [...events, queued]));
     },
     peek: () =>

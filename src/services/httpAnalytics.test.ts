@@ -24,7 +24,7 @@ const launch = (wait = async () => undefined, options = {}) =>
     backendUrl: `${server.url}/`,
     keyValue,
     now: () => new Date(now),
-    newId: randomUUID,
+    randomId: randomUUID,
     app: { version: '1.0.0', platform: 'ios' },
     timeoutMs: 1500,
     wait: (ms) => (waits.push(ms), wait()),

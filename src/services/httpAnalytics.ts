@@ -1,9 +1,9 @@
-import type { Analytics, Ports } from '../ports';
-import { createAnalyticsQueue, type AnalyticsQueue } from './analyticsQueue';
+import type { Analytics } from '../ports';
+import { createAnalyticsQueue, type AnalyticsQueue, type QueuePorts } from './analyticsQueue';
 import { crashReport } from './crashReport';
 import { postLogs, type AppInfo } from './otlp';
 
-interface Options extends Pick<Ports, 'keyValue' | 'now' | 'newId'> {
+interface Options extends QueuePorts {
   /** Null in a build with no backend, which captures nothing. */
   backendUrl: string | null;
   app: AppInfo;

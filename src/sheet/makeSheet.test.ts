@@ -55,6 +55,7 @@ test('old sheet changes: not by one byte, whatever is edited, and after a restor
     units: { tread: '32nds', pressure: 'bar', torque: 'lbft' },
   });
   await setBusinessMark(book, 'logoPath', null);
+  await sheetOf(book, await addFinished(book, { notes: 'Other letters in between: éëễŁ' }));
   expect(await sheets(book)).toEqual(signed);
 
   const newPhone = await newBook({ usState: 'TX' });

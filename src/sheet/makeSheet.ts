@@ -1,11 +1,9 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import PDFDocument from 'pdfkit';
 import { toBytes } from 'pdfkit/output';
 import { formatSheetNumber } from '../domain/labels';
 import { joinPresent } from '../domain/text';
 import { languages, wordsFor } from '../i18n/words';
 import { columns, gap, section, stack, type Block } from './blocks';
-import { fonts } from './fonts.generated';
 import { paginate } from './paginate';
 import { text, type Pen } from './pen';
 import type { SheetMedia } from './picture';
@@ -17,15 +15,11 @@ import { businessFoot, customerSignature } from './sections/signatures';
 import { notes, threshold } from './sections/wording';
 import type { SheetRecord } from './sheetFiles';
 import { type } from './style';
+import { typefaces } from './typefaces';
 
 /** A4 and Letter, in points. */
 const paper = { UK: { width: 595.28, height: 841.89 }, US: { width: 612, height: 792 } };
 const margin = { side: 36, top: 28, bottom: 36 };
-
-const fontFiles = Object.entries(fonts).map(([name, base64]) => ({
-  name,
-  bytes: fromBase64(base64),
-}));
 
 function body(pen: Pen, { job, corners }: SheetRecord, media: SheetMedia): Block[] {
   const half = cardWidth(pen);
@@ -66,7 +60,7 @@ export function makeSheet(record: SheetRecord, media: SheetMedia): Promise<Uint8
     info: { Title: `${t('sheet.title')}, ${name}`, CreationDate: new Date(job.finishedAt) },
   });
   const bytes = toBytes(doc);
-  for (const font of fontFiles) doc.registerFont(font.name, font.bytes);
+  for (const [face, { font }] of Object.entries(typefaces)) doc.registerFont(face, font);
 
   const pen: Pen = { doc, t, width: width - 2 * margin.side };
   const room = height - margin.top - margin.bottom;

@@ -2,6 +2,7 @@ import type { Words } from '../i18n/words';
 import type { Block } from './blocks';
 import { printable } from './printable';
 import { ink, type, type TextStyle } from './style';
+import { typefaces } from './typefaces';
 import { wrap } from './wrap';
 
 /** What every section draws with. */
@@ -21,8 +22,7 @@ export function text(
 ): Block[] {
   if (!content) return [];
   const { font, size, leading, color = ink.black, align = 'left' } = style;
-  const measure = (part: string): number => doc.widthOfString(part);
-  doc.font(font, size);
+  const measure = (part: string): number => typefaces[font].widthOf(part) * size;
   return content
     .split('\n')
     .flatMap((paragraph) => wrap(printable(paragraph), width, measure))

@@ -1,8 +1,8 @@
 import {
   boundsOf,
+  curvesOf,
   decodeStrokes,
   isStrokesFile,
-  strokePath,
   type Box,
   type Stroke,
 } from '../domain/signature';
@@ -28,8 +28,12 @@ function drawStrokes({ doc }: Pen, strokes: Stroke[], frame: Box): void {
       frame.x - bounds.x * scale,
       frame.y + frame.height - (bounds.y + bounds.height) * scale,
     )
-    .scale(scale)
-    .path(strokes.map(strokePath).join(''))
+    .scale(scale);
+  for (const stroke of strokes) {
+    if (stroke[0]) doc.moveTo(...stroke[0]);
+    for (const curve of curvesOf(stroke)) doc.quadraticCurveTo(...curve);
+  }
+  doc
     .lineWidth(1.2 / scale)
     .lineCap('round')
     .lineJoin('round')

@@ -1,7 +1,8 @@
-import { Platform } from 'react-native';
+import { Platform, type TurboModule, TurboModuleRegistry } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { type Asset, launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
+import { limits } from '../domain/limits';
 import type { Camera, FilePath, PickedImages, SystemGallery } from '../ports';
 import { absolutePath, newCachePath, pathOfFileUri } from './paths';
 
@@ -21,12 +22,24 @@ export async function removePickerLeftovers(): Promise<void> {
   await Promise.allSettled(leftovers.map((name) => fs.unlink(`${fs.dirs.CacheDir}/${name}`)));
 }
 
+/** JpegWriterModule.kt */
+interface JpegWriter extends TurboModule {
+  rewrite(path: string, quality: number): Promise<void>;
+}
+
 async function moveToCache(asset: Asset, maxSide: number): Promise<FilePath> {
   const { uri, width = 0, height = 0 } = asset;
   // When scaling fails, Android hands back the original without an error.
   if (!uri || Math.max(width, height) > maxSide) throw new Error('A photo could not be scaled');
   const path = await newCachePath();
   await fs.mv(pathOfFileUri(uri), absolutePath(path));
+  // A screenshot stays a PNG, which at this size would hold JavaScript up for seconds.
+  if (Platform.OS === 'android' && asset.type === 'image/png' && maxSide > limits.logoSide) {
+    await TurboModuleRegistry.getEnforcing<JpegWriter>('JpegWriter').rewrite(
+      absolutePath(path),
+      jpegQuality,
+    );
+  }
   return path;
 }
 

@@ -1,4 +1,4 @@
-/** pdfkit reads `import.meta`, which Hermes cannot compile, only to find fonts that we never use. */
+/** pdfkit reads `import.meta`, which Hermes cannot compile, only to find files that we never use. */
 const removeImportMeta = ({ types }) => ({
   visitor: {
     MetaProperty(path) {

@@ -15,6 +15,11 @@ const phone = rootAt('phone');
 
 function start(): void {
   const ports = browserPorts();
+  addEventListener('error', ({ error }) => void ports.analytics.captureException(error));
+  addEventListener(
+    'unhandledrejection',
+    ({ reason }) => void ports.analytics.captureException(reason),
+  );
   phone.render(<App ports={ports} rules={thresholdRules} />);
 
   async function replaceWithSample(size: SampleSize): Promise<void> {

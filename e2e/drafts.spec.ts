@@ -19,7 +19,7 @@ test('half typed: 1200 Nm, typed slowly and dismissed, stores no 120 and blocks 
   await expect(app.page.getByRole('alert')).toHaveText('Enter a value from 1 to 1,000 Nm.');
   await app.tap('Close');
 
-  const { corners } = JSON.parse(Buffer.from((await app.backUp()).bytes).toString());
+  const { corners } = await app.records();
   expect(corners).toMatchObject([{ position: 'FR', torqueValue: null }]);
 });
 

@@ -1,8 +1,6 @@
 import { photo } from './support/pictures';
 import { expect, test } from './support/test';
 
-const recordsIn = async (app) => JSON.parse(Buffer.from((await app.backUp()).bytes).toString());
-
 test('closed without warning after each step of a job, nothing shown as saved is lost and nothing is doubled', async ({
   app,
 }) => {
@@ -43,7 +41,7 @@ test('closed without warning after each step of a job, nothing shown as saved is
   await app.tap('Seán');
   expect(await app.sheetText()).toMatch(/Sheet 0001.*120 Nm.*Gate code 12.*£85\.50.*Signed by Pat/);
   await app.relaunch();
-  expect(await recordsIn(app)).toMatchObject({
+  expect(await app.records()).toMatchObject({
     lastSheetNumber: 1,
     customers: [{}],
     vehicles: [{}],
@@ -84,7 +82,7 @@ test('killed in the middle of signing, the job is still a draft and then takes t
   await app.page.waitForTimeout(500);
   await app.page.reload();
   await app.finish();
-  expect(await recordsIn(app)).toMatchObject({ lastSheetNumber: 1, jobs: [{ sheetNumber: 1 }] });
+  expect(await app.records()).toMatchObject({ lastSheetNumber: 1, jobs: [{ sheetNumber: 1 }] });
 });
 
 test('a draft that was left on purpose is not returned to', async ({ app }) => {

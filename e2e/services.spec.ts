@@ -102,7 +102,7 @@ test('double tap: on slow storage, New job, Finish and Duplicate each happen onc
   await twice('Another visit');
   await app.inEditor();
 
-  const file = JSON.parse(Buffer.from((await app.backUp()).bytes).toString());
+  const file = await app.records();
   expect(file).toMatchObject({
     lastSheetNumber: 1,
     customers: [{}],

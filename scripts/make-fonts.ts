@@ -1,5 +1,5 @@
 // Cuts the sheet's fonts down to the letters it prints, and writes them as modules, which need no
-// native asset linking. Without their layout tables, a sheet is made about four times sooner.
+// native asset linking. Their layout tables go too: shaping text with them is most of a sheet's time.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { create, type Font } from 'fontkit';
 import subsetFont from 'subset-font';

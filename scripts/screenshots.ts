@@ -1,11 +1,13 @@
 // Remakes the pictures in docs/pictures. Given sizes, such as `320 390-dark 820`, it instead writes
 // every stop of the tour at each of them to build/screens, to be looked over.
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { createCanvas, ImageData } from '@napi-rs/canvas';
 import { chromium, type Browser } from '@playwright/test';
 import { Fitter } from '../e2e/support/fitter';
 import { serveApp } from '../e2e/support/serve';
 import { tour } from '../e2e/support/tour';
 import { launchOptions } from '../test/chromium';
+import { readPdf } from '../test/pdf/readPdf';
 
 const inDocs = {
   '390': [
@@ -40,12 +42,15 @@ async function tourAt(
   await context.close();
 }
 
-async function saveSheetPage({ page }: Fitter): Promise<void> {
-  const address = await page
-    .locator('canvas')
-    .first()
-    .evaluate((canvas: HTMLCanvasElement) => canvas.toDataURL());
-  writeFileSync('docs/pictures/sheet.png', address.slice(address.indexOf(',') + 1), 'base64');
+async function saveSheetPage(app: Fitter): Promise<void> {
+  const scale = 2;
+  const [page] = readPdf((await app.shared('Share')).bytes, scale).pages;
+  if (!page) throw new Error('The sheet has no pages');
+  const canvas = createCanvas(Math.ceil(page.width * scale), Math.ceil(page.height * scale));
+  canvas
+    .getContext('2d')
+    .putImageData(new ImageData(new Uint8ClampedArray(page.rgba), canvas.width), 0, 0);
+  writeFileSync('docs/pictures/sheet.png', await canvas.encode('png'));
 }
 
 async function main(): Promise<void> {

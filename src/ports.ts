@@ -9,7 +9,7 @@ export interface SqlConnection {
 }
 
 export interface Databases {
-  /** Opens the SQLite file of this name, creating it if there is none. */
+  /** Opens the SQLite file of this name under `data/`, creating it if there is none. */
   open(fileName: string): Promise<SqlConnection>;
 }
 

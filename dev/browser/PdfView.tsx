@@ -6,14 +6,13 @@ export function PdfView({ path, label, backgroundColor, onError }: PdfViewProps)
   const pages = useRef<HTMLDivElement>(null);
   const fail = useEffectEvent(onError);
   useEffect(() => {
+    const width = Math.min((pages.current?.clientWidth || 390) - 16, 760);
     function show(page: HTMLCanvasElement): void {
       page.style.cssText = 'display: block; width: 100%; max-width: 760px; margin: 0 auto 8px';
       pages.current?.append(page);
     }
     Promise.all([import('./renderPdf'), files.read(path)])
-      .then(([{ renderPdf }, bytes]) =>
-        renderPdf(bytes, (pages.current?.clientWidth || 400) * devicePixelRatio * 1.5, show),
-      )
+      .then(([{ renderPdf }, bytes]) => renderPdf(bytes, width * devicePixelRatio, show))
       .catch((error: unknown) => fail(error));
   }, [path]);
   return (

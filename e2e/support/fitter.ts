@@ -108,6 +108,11 @@ export class Fitter extends Phone {
     return this.shared('Create backup');
   }
 
+  /** Everything that is stored, as a backup shows it. */
+  async records(): Promise<Record<string, unknown>> {
+    return JSON.parse(Buffer.from((await this.backUp()).bytes).toString());
+  }
+
   async deleteAllData(): Promise<void> {
     await this.goTo('Backup');
     await this.tap('Delete all data');

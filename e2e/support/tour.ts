@@ -111,7 +111,9 @@ async function wholeJob(app: Fitter, stop: Stop): Promise<void> {
   await app.tap('New job');
   await app.type({ Search: 'ai' });
   await stop('new-job');
-  await app.tap('Back');
+  await app.tap('Aire Valley Couriers');
+  await stop('pick-vehicle');
+  await app.goTo('Jobs');
   await app.page.getByRole('button', { name: /Draft$/ }).click();
   await app.inEditor();
   await stop('editor');
@@ -176,6 +178,10 @@ async function fullBook(app: Fitter, stop: Stop): Promise<void> {
   await app.tap('Tax');
   await stop('usual-tax');
   await app.tap('Back');
+  await app.tap('Track payments', 'switch');
+  await app.page.getByRole('switch', { checked: false }).click();
+  await stop('payments-dialog');
+  await app.tap('My first job');
   await app.tap('Restore purchases');
   await stop('settings-lower');
 }
@@ -203,6 +209,27 @@ async function backups(app: Fitter, stop: Stop): Promise<void> {
   await app.goTo('Jobs');
 }
 
+/** Breaks what the app stands on, first for a read, then for drawing, then for opening the book. */
+async function failures(app: Fitter, stop: Stop): Promise<void> {
+  const breakDatabase =
+    'void (Worker.prototype.postMessage = () => { throw new Error("disk I/O error"); })';
+  await app.page.evaluate(breakDatabase);
+  await app.goTo('Customers');
+  await app.type({ Search: 'x' });
+  await app.control('button', 'Try again').waitFor();
+  await stop('read-failed');
+  await app.page.evaluate('void (String.prototype.normalize = undefined)');
+  await app.type({ Search: 'Ann' });
+  await app.tap('New customer');
+  await app.type({ Registration: 'A1' });
+  await app.control('button', 'Back to Jobs').waitFor();
+  await stop('crashed');
+  await app.page.addInitScript(breakDatabase);
+  await app.launch();
+  await app.text('could not be opened').waitFor();
+  await stop('unopened');
+}
+
 /** Visits the screens and dialogs, empty, full and failing, from a clean install. */
 export async function tour(app: Fitter, look: Stop): Promise<void> {
   const stop: Stop = async (name) => {
@@ -217,4 +244,5 @@ export async function tour(app: Fitter, look: Stop): Promise<void> {
   await backups(app, stop);
   await wholeJob(app, stop);
   await fullBook(app, stop);
+  await failures(app, stop);
 }

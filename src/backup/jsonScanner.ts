@@ -24,7 +24,7 @@ function isEscaped(text: string, from: number, at: number): boolean {
 /**
  * Finds where each JSON value ends, and leaves its meaning to `JSON.parse`. Strings, which are
  * nearly all of a backup, are crossed with one `indexOf`: without a JIT, a streaming parser that
- * looks at every character is over ten times slower.
+ * looks at every character is many times slower.
  */
 export class JsonScanner {
   private text = '';

@@ -8,7 +8,7 @@ const keys = {
   optOut: 'analytics.optOut',
 };
 
-export const maxQueued = 200;
+const maxQueued = 200;
 const maxAgeMs = 7 * 24 * 60 * 60 * 1000;
 
 const queuedSchema = z.object({

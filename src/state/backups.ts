@@ -7,7 +7,7 @@ import { findProfile } from '../storage/profile';
 import { deleteAllData } from '../storage/replaceBook';
 import { present, useDevice, useSession } from './context';
 import { useFirstFinishedAfter } from './jobs';
-import { emptyCache, report, type Session } from './session';
+import { emptyCache, reportTo, type Session } from './session';
 
 export type { RestorePreview, Watcher };
 
@@ -35,7 +35,7 @@ async function startAfresh(
   await session.device
     .getState()
     .change({ lastBackupAt, openDraft: null })
-    .catch((error: unknown) => report(session, error));
+    .catch(reportTo(session));
   session.bookState.setState({
     status: 'open',
     book,
@@ -43,6 +43,7 @@ async function startAfresh(
     resume: null,
   });
   void session.queries.resetQueries();
+  await emptyCache(book.files).catch(reportTo(session));
 }
 
 interface BackupActions {
@@ -92,11 +93,10 @@ export function useBackupActions(): BackupActions {
         ports.analytics.capture('restore_failed');
         throw error;
       } finally {
-        await emptyCache(ports.files).catch((error: unknown) => report(session, error));
+        await ports.files.remove(path).catch(reportTo(session));
       }
     },
     async deleteAll() {
-      await emptyCache(ports.files);
       await deleteAllData(openBook());
       await startAfresh(session, openBook(), null);
     },

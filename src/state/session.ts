@@ -49,23 +49,22 @@ export const createSession = (ports: Ports, rules: ThresholdRule[]): Session => 
 });
 
 /** A refusal is the app working as it should. Anything else is worth a crash report. */
-export function report({ ports }: Session, error: unknown): void {
-  if (!(error instanceof Refusal)) void ports.analytics.captureException(error);
-}
+export const reportTo =
+  ({ ports }: Session) =>
+  (error: unknown): void => {
+    if (!(error instanceof Refusal)) void ports.analytics.captureException(error);
+  };
 
 /** Forgets the open draft too, so that a screen that cannot be drawn is not returned to for ever. */
 export function noteCrash(session: Session, error: unknown): void {
-  report(session, error);
+  reportTo(session)(error);
   session.bookState.setState({ resume: null });
   void markPlace(session, null);
 }
 
 /** Only a convenience for the next launch, so a failure must not stop the work. */
 export const markPlace = (session: Session, openDraft: OpenDraft | null): Promise<void> =>
-  session.device
-    .getState()
-    .change({ openDraft })
-    .catch((error: unknown) => report(session, error));
+  session.device.getState().change({ openDraft }).catch(reportTo(session));
 
 export async function emptyCache(files: Files): Promise<void> {
   for (const name of await files.list('cache/')) await files.remove(`cache/${name}`);
@@ -73,7 +72,7 @@ export async function emptyCache(files: Files): Promise<void> {
 
 /** In the background. A file that cannot be deleted now stays noted, and goes next time. */
 export function tidyMedia(session: Session, book: Book): void {
-  collectMedia(book).catch((error: unknown) => report(session, error));
+  collectMedia(book).catch(reportTo(session));
 }
 
 export async function openSessionBook(session: Session): Promise<void> {
@@ -91,14 +90,14 @@ export async function openSessionBook(session: Session): Promise<void> {
     });
     tidyMedia(session, book);
   } catch (error) {
-    report(session, error);
+    reportTo(session)(error);
     session.bookState.setState({ status: 'failed', error });
     if (book) await closeBook(book);
   }
 }
 
 export async function startSession(session: Session): Promise<void> {
-  const carryOn = (error: unknown): void => report(session, error);
+  const carryOn = reportTo(session);
   void session.entitlement.getState().start();
   await Promise.all([
     session.device.getState().load().catch(carryOn),

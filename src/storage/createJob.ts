@@ -2,6 +2,7 @@ import {
   anotherVisit,
   blankJob,
   correctionOf,
+  requireCovered,
   type Draft,
   type DuplicateMeaning,
 } from '../domain/newJob';
@@ -17,7 +18,7 @@ export type JobOrigin = { vehicleId: string } | { duplicateOf: string; meaning: 
 async function draftFrom({ db, now, newId }: Book, id: string, origin: JobOrigin): Promise<Draft> {
   const blankFor = async (vehicleId: string): Promise<Job> => {
     const vehicle = await getVehicle(db, vehicleId);
-    if (vehicle.vehicleClass === 'excluded') throw new Refusal('excludedVehicle');
+    requireCovered(vehicle);
     return blankJob(id, vehicle, await getProfile(db), now());
   };
   if ('vehicleId' in origin)

@@ -1,4 +1,4 @@
-import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { backUp, backupText, smallBook, unwatched } from '../../test/backups';
 import { refusal, sheetOf } from '../../test/builders';
@@ -7,6 +7,7 @@ import { nodePorts } from '../../test/nodePorts';
 import { tempFolder } from '../../test/tempFolder';
 import { restoreBackup } from '../backup/restoreBackup';
 import { closeBook, openBook } from './openBook';
+import { deleteAllData } from './replaceBook';
 
 const databaseFile = ({ root }) => `${root}/data/book-1.sqlite`;
 
@@ -44,21 +45,31 @@ test('the app does not start empty when the database is gone and its media are n
 test.each([
   ['will not open', (bytes) => bytes.fill(7, 0, 200), false],
   ['opens, but is damaged further in', (bytes) => bytes.fill(7, 4096 * 4, 4096 * 6), true],
-])('a restore beside a database that %s keeps it and its media', async (_, damage, opens) => {
-  const book = await smallBook();
-  const [content, files] = [await contentOf(book), await filesOf(book)];
-  await book.files.appendText('cache/picked', await backupText(book));
-  await closeBook(book);
-  const damaged = damage(readFileSync(databaseFile(book)));
-  writeFileSync(databaseFile(book), damaged);
-  const current = await openBook(book).catch(() => null);
-  expect(current !== null).toBe(opens);
+])(
+  'a restore beside a database that %s keeps it and its media, until all data is deleted',
+  async (_, damage, opens) => {
+    const book = await smallBook();
+    const [content, files] = [await contentOf(book), await filesOf(book)];
+    await book.files.appendText('cache/picked', await backupText(book));
+    await closeBook(book);
+    const damaged = damage(readFileSync(databaseFile(book)));
+    writeFileSync(databaseFile(book), damaged);
+    const current = await openBook(book).catch(() => null);
+    expect(current !== null).toBe(opens);
 
-  await closeBook(
-    await restoreBackup(book, current, 'cache/picked', { ...unwatched, confirm: async () => true }),
-  );
+    await closeBook(
+      await restoreBackup(book, current, 'cache/picked', {
+        ...unwatched,
+        confirm: async () => true,
+      }),
+    );
 
-  expect(await contentOf(await openBook(book))).toEqual(content);
-  expect(readFileSync(databaseFile(book)).equals(damaged)).toBe(true);
-  expect(await filesOf(book)).toEqual(files);
-});
+    const successor = await openBook(book);
+    expect(await contentOf(successor)).toEqual(content);
+    expect(readFileSync(databaseFile(book)).equals(damaged)).toBe(true);
+    expect(await filesOf(book)).toEqual(files);
+
+    await deleteAllData(successor);
+    expect([await filesOf(book), existsSync(databaseFile(book))]).toEqual([[], false]);
+  },
+);

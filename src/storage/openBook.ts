@@ -19,6 +19,8 @@ const pragmas = [
   'cache_size = -16000',
 ];
 
+const databaseName = (number: number): string => `book-${number}.sqlite`;
+
 /** Holds a file named after each book that has taken over from the one before. */
 const successors = 'data/successors';
 
@@ -28,7 +30,7 @@ async function currentNumber({ files }: BookPorts): Promise<number> {
 
 async function openNumbered(ports: BookPorts, number: number, isCurrent: boolean): Promise<Book> {
   const { databases, files, now, newId } = ports;
-  const connection = await databases.open(`book-${number}.sqlite`);
+  const connection = await databases.open(databaseName(number));
   const db = connect(connection);
   try {
     for (const pragma of pragmas) await sql.raw(`PRAGMA ${pragma}`).execute(db);
@@ -56,6 +58,13 @@ export const openSuccessor = async (ports: BookPorts): Promise<Book> =>
 /** Makes a successor the book that every later launch opens. */
 export const takeOver = ({ files, number, now }: Book): Promise<void> =>
   files.appendText(`${successors}/${number}`, now().toISOString());
+
+export async function deleteEarlierBooks({ files, number: current }: Book): Promise<void> {
+  for (let number = 1; number < current; number += 1) {
+    await files.remove(mediaRoot({ number }));
+    await files.remove(`data/${databaseName(number)}`);
+  }
+}
 
 export const closeBook = (book: Book): Promise<void> => book.withMedia(() => book.db.destroy());
 

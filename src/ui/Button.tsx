@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   main: { minHeight: target.main },
+  disabled: { opacity: 0.35 },
   grow: { flexGrow: 1 },
   text: { flexShrink: 1 },
 });
@@ -84,7 +85,7 @@ export const IconButton = ({
   icon,
   ...props
 }: Pick<TouchProps, 'label' | 'onPress' | 'disabled'> & { icon: IconName }): ReactNode => (
-  <Touch style={styles.centred} {...props}>
+  <Touch style={[styles.centred, props.disabled && styles.disabled]} {...props}>
     <Icon name={icon} size={24} />
   </Touch>
 );

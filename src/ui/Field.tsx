@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     fontSize: typeScale.title.fontSize,
     fontVariant: ['tabular-nums'],
   },
+  long: { minHeight: 132 },
   paragraph: {
     minHeight: 68,
     maxHeight: 220,
@@ -108,6 +109,7 @@ export function Field({
             style={[
               styles.input,
               (kind === 'number' || kind === 'paragraph') && styles[kind],
+              kind === 'paragraph' && input.value.length > 60 && styles.long,
               { color: palette.text },
             ]}
             {...keyboards[kind]}

@@ -10,7 +10,6 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Copy from 'lucide-react-native/icons/copy';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -67,7 +66,6 @@ const icons = {
   customers: Users,
   delete: Trash,
   draw: PenLine,
-  duplicate: Copy,
   earlier: ChevronLeft,
   edit: Pencil,
   email: Mail,

@@ -27,7 +27,7 @@ export function Tag({ text, tone }: TagProps): ReactNode {
         maxWidth: '100%',
       }}
     >
-      <Text kind="caps" colour={ink} centred>
+      <Text kind="caps" colour={ink} centred maxFontSizeMultiplier={1.3}>
         {text}
       </Text>
     </View>

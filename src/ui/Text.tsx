@@ -9,6 +9,9 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
+/** Twice the body size and a little more. Titles start larger, so they grow less. */
+const largestText = 40;
+
 const styles = StyleSheet.create({
   ...typeScale,
   digits: { fontVariant: ['tabular-nums'] },
@@ -25,6 +28,7 @@ export function Text({
   const color = usePalette()[colour];
   return (
     <NativeText
+      maxFontSizeMultiplier={largestText / typeScale[kind].fontSize}
       style={[styles[kind], styles.digits, centred && styles.centred, { color }, style]}
       {...props}
     />

@@ -19,7 +19,6 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 
 const styles = StyleSheet.create({
   target: { minHeight: target.any, minWidth: target.any },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.35 },
 });
 
 /** The base of every control: named, big enough for a glove, and visibly pressed. */
@@ -34,12 +33,7 @@ export const Touch = ({
     role={role}
     aria-label={label}
     onPress={() => onPress()}
-    style={({ pressed }) => [
-      styles.target,
-      style,
-      pressed && styles.pressed,
-      props.disabled && styles.disabled,
-    ]}
+    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...props}
   />
 );

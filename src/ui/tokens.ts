@@ -38,7 +38,7 @@ const constant = {
   accent: '#FFD21F',
   ink: '#16191D',
   paper: '#FFFFFF',
-  pencil: '#5F6670',
+
   scrim: 'rgba(5, 6, 8, 0.7)',
 };
 

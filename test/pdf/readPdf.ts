@@ -6,6 +6,7 @@ export interface PdfPage {
   width: number;
   height: number;
   runs: (Box & { text: string })[];
+  rgba: Uint8Array;
   /** The red, green and blue of each rendered pixel in the box, with its place. */
   pixels(box?: Box): { x: number; y: number; rgb: number[] }[];
 }
@@ -16,12 +17,13 @@ export function readPdf(bytes: Uint8Array, scale: number = 0): { text: string; p
     input: Buffer.from(bytes),
     maxBuffer: 2 ** 29,
   });
-  const pages = (JSON.parse(output.toString()) as (PdfPage & { rgba: string })[]).map(
+  const pages = (JSON.parse(output.toString()) as (Omit<PdfPage, 'rgba'> & { rgba: string })[]).map(
     ({ rgba, ...page }): PdfPage => {
       const data = Buffer.from(rgba, 'base64');
       const stride = Math.ceil(page.width * scale);
       return {
         ...page,
+        rgba: data,
         pixels(box = { ...page, x: 0, y: 0 }) {
           const found = [];
           for (let y = Math.floor(box.y * scale); y < (box.y + box.height) * scale - 1; y += 1) {

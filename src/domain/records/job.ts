@@ -62,7 +62,7 @@ const jobFields = z.object({
 });
 export type Job = z.infer<typeof jobFields>;
 
-const setAtFinish = [
+export const setAtFinish = [
   'finishedAt',
   'customerSignaturePath',
   'sheetNumber',

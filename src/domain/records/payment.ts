@@ -3,7 +3,6 @@ import { sum } from '../money';
 import { calendarDay, id, money } from './fields';
 
 export const paymentMethods = ['card', 'cash', 'transfer', 'cheque', 'other'] as const;
-export type PaymentMethod = (typeof paymentMethods)[number];
 
 export const paymentSchema = z.object({
   id,

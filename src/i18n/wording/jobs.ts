@@ -80,7 +80,6 @@ export const photos = {
 export const sign = {
   title: 'Check and sign',
   signerName: 'Signer’s name, if not the customer',
-  prompt: 'Customer, please sign below',
   pad: 'Signature pad',
   clear: 'Clear',
   finish: 'Sign and finish',

@@ -74,6 +74,7 @@ export const takings = {
   bestDay: 'Best day {{amount}}',
   none: 'No takings in this period',
   noneHint: 'A job counts from the moment it is signed. Drafts never do.',
+  csv: 'CSV',
   shareCsv: 'Share CSV',
 };
 

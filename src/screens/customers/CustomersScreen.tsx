@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { looksLikeRegistration } from '../../domain/search';
 import { useCustomerSearch, type CustomerMatch } from '../../state/customers';
 import { Button } from '../../ui/Button';
@@ -53,10 +53,6 @@ const CustomerLine = memo(function CustomerLine({
   );
 });
 
-const renderCustomer = ({ item }: { item: CustomerMatch }): ReactElement => (
-  <CustomerLine customer={item} />
-);
-
 export function CustomersScreen(): ReactNode {
   const t = useWords();
   const nav = useNav();
@@ -83,7 +79,7 @@ export function CustomersScreen(): ReactNode {
       <PagedList
         read={useCustomerSearch(typed)}
         view={typed}
-        renderItem={renderCustomer}
+        row={(customer) => <CustomerLine customer={customer} />}
         empty={empty}
       />
       <AdBanner />

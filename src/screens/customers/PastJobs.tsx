@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { JobScope } from '../../state/jobs';
 import { Section, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/tokens';
+import { column, space } from '../../ui/tokens';
 import { JobList } from '../shared/JobList';
 import { useWords } from '../shared/words';
 
@@ -13,13 +13,13 @@ export function PastJobs({ scope, children }: { scope: JobScope; children: React
     <JobList
       scope={scope}
       header={
-        <Stack gap="xl" style={{ padding: space.l, paddingBottom: space.s }}>
+        <Stack gap="xl" style={[column, { padding: space.l, paddingBottom: space.s }]}>
           {children}
           <Section title={t('sections.Jobs')} />
         </Stack>
       }
       empty={
-        <Text colour="muted" style={{ paddingHorizontal: space.l }}>
+        <Text colour="muted" style={[column, { paddingHorizontal: space.l }]}>
           {t('customer.noJobs')}
         </Text>
       }

@@ -1,3 +1,4 @@
+import { requireCovered } from '../../domain/newJob';
 import type { Customer, Vehicle } from '../../domain/records/customer';
 import { useCustomerActions } from '../../state/customers';
 import { useStartJob } from '../../state/jobs';
@@ -22,6 +23,8 @@ export function useSaveAndStart(wantsJob: boolean = false): SaveAndStart {
   const goToJob = useGoToJob();
   return {
     async save(customer, vehicle) {
+      // Asked first, so that a job that is refused leaves no customer behind.
+      if (wantsJob && vehicle) requireCovered(vehicle);
       await actions.save(customer, vehicle);
       return wantsJob && vehicle ? startJob({ vehicleId: vehicle.id }) : null;
     },

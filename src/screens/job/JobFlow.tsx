@@ -6,7 +6,7 @@ import type { JobDetail } from '../../domain/records/job';
 import { useSession } from '../../state/context';
 import { useJobToOpen } from '../../state/jobs';
 import { createOpenJob, OpenJobContext } from '../../state/openJob';
-import { markPlace, report } from '../../state/session';
+import { markPlace, reportTo } from '../../state/session';
 import { useNav, type JobRoutes, type RouteOf } from '../shared/routes';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { WaitingPage } from '../shared/Waiting';
@@ -35,11 +35,7 @@ function OpenedJob({ detail }: { detail: JobDetail }): ReactNode {
   const wasCovered = useRef(false);
   useFocusEffect(
     useCallback(() => {
-      if (wasCovered.current)
-        store
-          .getState()
-          .reload()
-          .catch((error: unknown) => report(session, error));
+      if (wasCovered.current) store.getState().reload().catch(reportTo(session));
       return () => void (wasCovered.current = true);
     }, [store, session]),
   );

@@ -86,7 +86,7 @@ export function SignScreen(): ReactNode {
         />
       </Body>
       <Divider />
-      <SignaturePad signing={signing} prompt={t('sign.prompt')} />
+      <SignaturePad signing={signing} prompt={t('sheet.customerSignature')} />
     </Page>
   );
 }

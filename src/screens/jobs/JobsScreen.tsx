@@ -10,6 +10,7 @@ import { Stack } from '../../ui/layout';
 import { EmptyState } from '../../ui/Notice';
 import { LinkRow } from '../../ui/rows';
 import { usePalette } from '../../ui/theme';
+import { column } from '../../ui/tokens';
 import { AdBanner } from '../shared/AdBanner';
 import { JobList } from '../shared/JobList';
 import { SectionPage } from '../shared/Page';
@@ -27,6 +28,7 @@ function BackupReminder(): ReactNode {
           title={t('backup.due')}
           detail={t('backup.dueDetail')}
           onPress={() => nav.navigate('Backup')}
+          style={column}
         />
       )}
     </Stack>

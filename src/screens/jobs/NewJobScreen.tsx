@@ -68,7 +68,7 @@ export function NewJobScreen({ route }: RouteOf<'NewJob'>): ReactNode {
         read={useCustomerSearch(typed)}
         view={typed}
         empty={nobody}
-        renderItem={({ item: customer }) => (
+        row={(customer) => (
           <Stack style={{ paddingHorizontal: space.l, paddingTop: space.m }}>
             <RowCard>
               <LinkRow

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useBookState } from '../../state/context';
@@ -43,7 +48,13 @@ export function Navigation(): ReactNode {
         <Root.Screen name="Home" component={Sections} />
         <Root.Screen name="NewJob" component={NewJobScreen} />
         <Root.Screen name="PickVehicle" component={PickVehicleScreen} />
-        <Root.Screen name="Job" component={JobFlow} options={{ gestureEnabled: false }} />
+        <Root.Screen
+          name="Job"
+          component={JobFlow}
+          options={({ route }) => ({
+            gestureEnabled: getFocusedRouteNameFromRoute(route) !== 'Sign',
+          })}
+        />
         <Root.Screen name="Customer" component={CustomerScreen} />
         <Root.Screen name="Vehicle" component={VehicleScreen} />
         <Root.Screen name="NewCustomer" component={NewCustomerScreen} />

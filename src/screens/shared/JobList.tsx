@@ -68,8 +68,6 @@ const JobLine = memo(function JobLine({ job }: { job: JobRow }): ReactNode {
   );
 });
 
-const renderJob = ({ item }: { item: JobRow }): ReactElement => <JobLine job={item} />;
-
 interface Props {
   scope: JobScope;
   header?: ReactElement;
@@ -80,7 +78,7 @@ export const JobList = ({ scope, ...list }: Props): ReactNode => (
   <PagedList
     read={useJobList(scope)}
     view={JSON.stringify(scope)}
-    renderItem={renderJob}
+    row={(job) => <JobLine job={job} />}
     {...list}
   />
 );

@@ -7,7 +7,7 @@ import { Stack } from '../../ui/layout';
 import { EmptyState, Notice } from '../../ui/Notice';
 import { Tag } from '../../ui/Tag';
 import { usePalette } from '../../ui/theme';
-import { space } from '../../ui/tokens';
+import { column, space } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { OverlayPage } from './OverlayPage';
 import { PagedList } from './PagedList';
@@ -47,7 +47,7 @@ export function LibraryGrid({ library, limited, limit, close }: Props): ReactNod
       footer={<Button kind="main" label={t('photos.useChosen')} onPress={() => close(chosen)} />}
     >
       {limited && (
-        <Stack gap="s" style={{ padding: space.l }}>
+        <Stack gap="s" style={[column, { padding: space.l }]}>
           <Notice text={t('photos.limited')} />
           <Button label={t('photos.widen')} onPress={widen.run} />
         </Stack>
@@ -56,7 +56,7 @@ export function LibraryGrid({ library, limited, limit, close }: Props): ReactNod
         read={photos}
         numColumns={3}
         empty={<EmptyState icon="gallery" title={t('photos.emptyLibrary')} />}
-        renderItem={({ item: uri, index }) => (
+        row={(uri, index) => (
           <Touch
             role="checkbox"
             aria-checked={chosen.includes(uri)}

@@ -2,7 +2,7 @@ import { DrawerActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../ui/Button';
 import { Body, Screen, type ScreenProps } from '../../ui/Screen';
-import { useNav } from './routes';
+import { useGoBack, useNav } from './routes';
 import type { Action } from './useAction';
 import { useWords } from './words';
 
@@ -20,10 +20,10 @@ export function SectionPage(props: ScreenProps): ReactNode {
 
 /** A screen on top of another. */
 export function Page(props: ScreenProps): ReactNode {
-  const nav = useNav();
+  const goBack = useGoBack();
   return (
     <Screen
-      leading={<IconButton icon="back" label={useWords()('common.back')} onPress={nav.goBack} />}
+      leading={<IconButton icon="back" label={useWords()('common.back')} onPress={goBack} />}
       {...props}
     />
   );

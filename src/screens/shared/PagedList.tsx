@@ -1,11 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PagedRead } from '../../state/reads';
 import { column, space } from '../../ui/tokens';
 import { Waiting } from './Waiting';
 
-interface Props<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'numColumns'> {
+interface Props<Row> {
+  row(item: Row, index: number): ReactNode;
+  numColumns?: number;
   read: PagedRead<Row>;
   /** The search or filter that is applied. When it changes, the list goes back to its top. */
   view?: string;
@@ -13,11 +15,18 @@ interface Props<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'numColumn
   empty: ReactElement;
 }
 
-export function PagedList<Row>({ read, view, header, empty, ...list }: Props<Row>): ReactNode {
+export function PagedList<Row>({
+  read,
+  view,
+  header,
+  empty,
+  row,
+  numColumns,
+}: Props<Row>): ReactNode {
   const ref = useRef<FlashListRef<Row>>(null);
   useEffect(() => ref.current?.scrollToTop({ animated: false }), [view]);
   return (
-    <View aria-busy={read.busy} style={[column, { flex: 1 }]}>
+    <View aria-busy={read.busy} style={{ flex: 1 }}>
       <FlashList
         ref={ref}
         data={read.data}
@@ -30,7 +39,8 @@ export function PagedList<Row>({ read, view, header, empty, ...list }: Props<Row
         ListHeaderComponent={header}
         ListEmptyComponent={read.data && !read.error ? empty : null}
         ListFooterComponent={read.data && !read.error ? null : <Waiting read={read} />}
-        {...list}
+        numColumns={numColumns}
+        renderItem={({ item, index }) => <View style={column}>{row(item, index)}</View>}
       />
     </View>
   );

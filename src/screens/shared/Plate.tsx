@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 
 export const Plate = ({ plate }: { plate: string }): ReactNode => (
   <View style={[styles.plate, { borderColor: usePalette().text }]}>
-    <Text kind="heading" numberOfLines={1} style={styles.letters}>
+    <Text kind="heading" style={styles.letters}>
       {plate}
     </Text>
   </View>

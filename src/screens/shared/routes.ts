@@ -46,3 +46,9 @@ export interface RouteOf<Name extends keyof Routes> {
 }
 
 export const useNav = (): NativeStackNavigationProp<Routes> => useNavigation();
+
+/** Goes back once: a screen that is sliding away can still be tapped. */
+export function useGoBack(): () => void {
+  const nav = useNav();
+  return () => void (nav.isFocused() && nav.goBack());
+}

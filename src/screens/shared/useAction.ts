@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { errorText } from '../../i18n/problemText';
 import { useSession } from '../../state/context';
-import { report } from '../../state/session';
+import { reportTo } from '../../state/session';
 import { useDialogs } from './dialogs';
 import { useWords } from './words';
 
@@ -28,7 +28,7 @@ export function useAction<Args extends unknown[]>(
     try {
       await work(...args);
     } catch (error) {
-      report(session, error);
+      reportTo(session)(error);
       void tell({ title: failureTitle ?? t('common.failed'), message: errorText(t, error) });
     } finally {
       running.current = false;

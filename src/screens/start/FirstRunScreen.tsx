@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { readForm } from '../../domain/form';
 import { readBusinessName, readPlace } from '../../domain/forms/businessForm';
 import { usualUnits } from '../../domain/readings';
-import type { Region } from '../../domain/region';
+import { likelyRegion, type Region } from '../../domain/region';
+import { usePorts } from '../../state/context';
 import { useProfileActions } from '../../state/profile';
 import { Alert } from '../../ui/Alert';
 import { Button } from '../../ui/Button';
@@ -92,7 +93,8 @@ function Questions({ onRegion }: { onRegion(region: Region): void }): ReactNode 
 }
 
 export function FirstRunScreen(): ReactNode {
-  const [region, setRegion] = useState<Region>('UK');
+  const { now } = usePorts();
+  const [region, setRegion] = useState(() => likelyRegion(now()));
   return (
     <RegionContext value={region}>
       <Questions onRegion={setRegion} />

@@ -4,11 +4,11 @@ import { periodOf, takingsWindows, type TakingsWindow } from '../../domain/takin
 import { useShareCsv, useTakings } from '../../state/takings';
 import { Button, IconButton } from '../../ui/Button';
 import { Segmented } from '../../ui/choices';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { EmptyState } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { Asphalt } from '../../ui/theme';
-import { space, target } from '../../ui/tokens';
+import { column, space, target } from '../../ui/tokens';
 import { AdBanner } from '../shared/AdBanner';
 import { JobList } from '../shared/JobList';
 import { SectionPage } from '../shared/Page';
@@ -32,25 +32,27 @@ export function TakingsScreen(): ReactNode {
   const step = (months: number): void => setView({ kind, monthsBack: monthsBack + months });
 
   const header = (
-    <Asphalt style={{ paddingHorizontal: space.l, paddingBottom: space.l, gap: space.xs }}>
-      <Row gap="xs" style={{ minHeight: target.any }}>
-        <Text
-          kind="strong"
-          style={{ flex: 1 }}
-        >{`${formatDate(start, region, 'short')} – ${formatDate(end, region, 'medium')}`}</Text>
-        {kind === 'month' && (
-          <IconButton icon="earlier" label={t('takings.earlierMonth')} onPress={() => step(1)} />
-        )}
-        {kind === 'month' && (
-          <IconButton
-            icon="later"
-            label={t('takings.laterMonth')}
-            disabled={monthsBack === 0}
-            onPress={() => step(-1)}
-          />
-        )}
-      </Row>
-      {read.data && !read.error ? <TakingsTotals summary={read.data} /> : <Waiting read={read} />}
+    <Asphalt>
+      <Stack gap="xs" style={[column, { paddingHorizontal: space.l, paddingBottom: space.l }]}>
+        <Row gap="xs" style={{ minHeight: target.any }}>
+          <Text
+            kind="strong"
+            style={{ flex: 1 }}
+          >{`${formatDate(start, region, 'short')} – ${formatDate(end, region, 'medium')}`}</Text>
+          {kind === 'month' && (
+            <IconButton icon="earlier" label={t('takings.earlierMonth')} onPress={() => step(1)} />
+          )}
+          {kind === 'month' && (
+            <IconButton
+              icon="later"
+              label={t('takings.laterMonth')}
+              disabled={monthsBack === 0}
+              onPress={() => step(-1)}
+            />
+          )}
+        </Row>
+        {read.data && !read.error ? <TakingsTotals summary={read.data} /> : <Waiting read={read} />}
+      </Stack>
     </Asphalt>
   );
   return (
@@ -60,6 +62,7 @@ export function TakingsScreen(): ReactNode {
         <Button
           kind="quiet"
           icon="csv"
+          text={t('takings.csv')}
           label={t('takings.shareCsv')}
           busy={shareCsv.busy}
           onPress={() => shareCsv.run(period)}

@@ -19,7 +19,7 @@ import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Body, Screen, type Scroller } from '../../../ui/Screen';
 import { useDialogs } from '../../shared/dialogs';
-import { useNav, type RouteOf } from '../../shared/routes';
+import { useGoBack, useNav, type RouteOf } from '../../shared/routes';
 import { useAction } from '../../shared/useAction';
 import { useFields } from '../../shared/useFields';
 import { useWords } from '../../shared/words';
@@ -39,6 +39,7 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
   const { position, fault } = route.params;
   const t = useWords();
   const nav = useNav();
+  const goBack = useGoBack();
   const { confirm } = useDialogs();
   const scroller = useRef<Scroller>(null);
   const { detail, form: jobForm, editCorner, saveCorners } = useOpenJob((open) => open);
@@ -67,7 +68,7 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
   async function store(result: Corner[]): Promise<void> {
     if (!nav.isFocused()) return;
     await saveCorners(position, result);
-    nav.goBack();
+    goBack();
   }
 
   const save = useAction(async () => {
@@ -95,14 +96,14 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
 
   function discard(): void {
     editCorner(position, null);
-    nav.goBack();
+    goBack();
   }
 
   return (
     <Screen
       title={t(`corner.label.${position}`)}
       subtitle={`${t(`corner.name.${position}`)} · ${detail.vehicle.plate}`}
-      leading={<IconButton icon="close" label={t('common.close')} onPress={nav.goBack} />}
+      leading={<IconButton icon="close" label={t('common.close')} onPress={goBack} />}
       actions={
         recorded && <IconButton icon="delete" label={t('corner.clear')} onPress={clear.run} />
       }

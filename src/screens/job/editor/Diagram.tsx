@@ -13,7 +13,7 @@ import { Wheel } from './Wheel';
 
 const styles = StyleSheet.create({
   road: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m, gap: space.s },
-  vehicle: { ...column, maxWidth: 400, minHeight: 284, gap: space.l },
+  vehicle: { ...column, maxWidth: 380, minHeight: 288, gap: space.l },
   axle: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
   middle: {
     position: 'absolute',
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-  car: { height: 266 },
+  car: { width: '100%', aspectRatio: 1 / 2 },
 });
 
 export const Diagram = memo(function Diagram(): ReactNode {

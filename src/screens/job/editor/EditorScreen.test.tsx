@@ -34,6 +34,12 @@ describe('finish validation', () => {
     expect(pad()).toBeNull();
   });
 
+  test('a signer’s name that is too long leads to its field', async () => {
+    await renderDraft({ corners: [corner()], signerName: 'x'.repeat(201) });
+    await tap('Finish$');
+    expect(await control('Signer')).toHaveProp('aria-invalid', true);
+  });
+
   test('an empty pad finishes nothing', async () => {
     const { rows, ports } = await renderDraft({ corners: [corner()] });
     await tap('Finish$');

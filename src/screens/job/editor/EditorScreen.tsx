@@ -38,7 +38,7 @@ export function EditorScreen({ route }: RouteOf<'Editor'>): ReactNode {
 
   const finish = useAction(async () => {
     const blocker = await draft.findBlocker();
-    if (!blocker) return nav.navigate('Sign');
+    if (!blocker || blocker.field === 'signerName') return nav.navigate('Sign');
     const { position, field, problem } = blocker;
     if (position) return nav.navigate('Corner', { position, fault: { field } });
     if (!field) throw new Refusal(problem.code);

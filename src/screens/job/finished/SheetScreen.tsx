@@ -55,7 +55,7 @@ export function SheetScreen(): ReactNode {
     <>
       <Row wrap>
         <Button grow icon="print" label={t('finished.print')} onPress={print.run} />
-        <Button grow icon="duplicate" label={t('finished.duplicate')} onPress={duplicate.run} />
+        <Button grow label={t('finished.duplicate')} onPress={duplicate.run} />
       </Row>
       <Button kind="main" icon="share" label={t('finished.share')} onPress={share.run} />
     </>

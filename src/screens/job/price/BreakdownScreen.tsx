@@ -13,7 +13,7 @@ import { Notice } from '../../../ui/Notice';
 import { Body } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { Page } from '../../shared/Page';
-import { useNav, type RouteOf } from '../../shared/routes';
+import { useGoBack, type RouteOf } from '../../shared/routes';
 import { TaxFields } from '../../shared/TaxFields';
 import { useFields } from '../../shared/useFields';
 import { useWords } from '../../shared/words';
@@ -22,7 +22,7 @@ import { LineCard } from './LineCard';
 
 export function BreakdownScreen({ route }: RouteOf<'Breakdown'>): ReactNode {
   const t = useWords();
-  const nav = useNav();
+  const goBack = useGoBack();
   const { detail, form, edit } = useOpenJob((open) => open);
   const { currency } = detail.job;
   const { lines, tax } = form.breakdown ?? { lines: [], tax: taxFormOf(null) };
@@ -33,31 +33,26 @@ export function BreakdownScreen({ route }: RouteOf<'Breakdown'>): ReactNode {
     edit({ breakdown: { lines, tax, ...changes } });
   const changeLine = (index: number, changes: Partial<LineForm>): void =>
     change({ lines: lines.map((line, at) => (at === index ? { ...line, ...changes } : line)) });
-  const taxSummary = taxRows(t, value.breakdown).map(
-    ({ label, amount }) => `${label} ${formatMoney(amount, currency)}`,
-  );
 
+  const sumRow = (label: string, amount: number, kind: 'small' | 'title'): ReactNode => (
+    <Row key={label}>
+      <Text kind={kind} style={{ flex: 1 }}>
+        {label}
+      </Text>
+      <Text kind={kind}>{formatMoney(amount, currency)}</Text>
+    </Row>
+  );
   const footer = (
     <>
       <SaveFailure />
       <Alert message={fields.error('total')} />
       {value.breakdown && (
-        <Row>
-          <Stack fill>
-            {taxSummary.map((row) => (
-              <Text key={row} kind="small" colour="muted">
-                {row}
-              </Text>
-            ))}
-          </Stack>
-          <Text kind="title">{`${t('price.total')} ${formatMoney(value.price, currency)}`}</Text>
-        </Row>
+        <Stack>
+          {taxRows(t, value.breakdown).map(({ label, amount }) => sumRow(label, amount, 'small'))}
+          {sumRow(t('price.total'), value.price, 'title')}
+        </Stack>
       )}
-      <Button
-        kind="main"
-        label={t('common.done')}
-        onPress={() => nav.isFocused() && fields.check() && nav.goBack()}
-      />
+      <Button kind="main" label={t('common.done')} onPress={() => fields.check() && goBack()} />
     </>
   );
   return (

@@ -1,7 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { thresholdRules } from '../src/i18n/thresholdRules';
-import { closeBook, openBook } from '../src/storage/openBook';
+import { present } from '../src/state/context';
+import { sessionFor } from '../src/state/session';
 import { browserPorts } from './browser/ports';
 import { paintJpeg } from './browser/paintJpeg';
 import { Panel } from './Panel';
@@ -24,9 +25,8 @@ function start(): void {
 
   async function replaceWithSample(size: SampleSize): Promise<void> {
     phone.render(<p>Loading sample data…</p>);
-    const book = await openBook(ports);
+    const book = present(sessionFor(ports, thresholdRules).bookState.getState().book, 'open book');
     await loadSample(book, { ...size, ...(await samplePictures(paintJpeg, size.region)) });
-    await closeBook(book);
     location.reload();
   }
   const showFailure = (error: unknown): void => phone.render(<p>{String(error)}</p>);

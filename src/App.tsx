@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -12,7 +12,7 @@ import { CrashBoundary } from './screens/start/CrashBoundary';
 import { FirstRunScreen } from './screens/start/FirstRunScreen';
 import { UnopenedScreen } from './screens/start/UnopenedScreen';
 import { SessionContext, useBookState, useDevice, useSession } from './state/context';
-import { createSession, endSession, noteCrash, startSession } from './state/session';
+import { noteCrash, sessionFor } from './state/session';
 import { OverlayHost } from './ui/overlays';
 import { Asphalt, PaletteContext } from './ui/theme';
 import { palettes } from './ui/tokens';
@@ -46,11 +46,7 @@ function Shell(): ReactNode {
 
 /** The whole app. Its entry point chooses the ports, and the threshold table to judge new jobs by. */
 export function App({ ports, rules }: { ports: Ports; rules: ThresholdRule[] }): ReactNode {
-  const [session] = useState(() => createSession(ports, rules));
-  useEffect(() => {
-    const started = startSession(session);
-    return () => void started.then(() => endSession(session));
-  }, [session]);
+  const session = sessionFor(ports, rules);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

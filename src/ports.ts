@@ -129,7 +129,7 @@ export interface Billing {
   sync(): Promise<void>;
   /** Opens the store's payment sheet. The outcome comes to the listeners. */
   buy(): Promise<void>;
-  listen(listener: (event: BillingEvent) => void): () => void;
+  listen(listener: (event: BillingEvent) => void): void;
 }
 
 export type AnalyticsEvent =

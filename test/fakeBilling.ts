@@ -13,10 +13,7 @@ export function fakeBilling() {
     purchases: () => reach(store.account),
     sync: reach,
     buy: reach,
-    listen(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    listen: (listener) => void listeners.add(listener),
   };
   return store;
 }

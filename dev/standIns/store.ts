@@ -33,9 +33,6 @@ export function standInStore(): Billing {
       const event = outcome();
       for (const listener of listeners) listener(event);
     },
-    listen(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    listen: (listener) => void listeners.add(listener),
   };
 }

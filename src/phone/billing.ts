@@ -72,7 +72,7 @@ export function createBilling(): Billing {
     },
 
     listen(listener) {
-      const updates = purchaseUpdatedListener(
+      purchaseUpdatedListener(
         (purchase) => {
           if (isUnlock(purchase))
             listener({ kind: 'purchase', purchase: toStorePurchase(purchase) });
@@ -80,13 +80,9 @@ export function createBilling(): Billing {
         // Buying again on iOS repeats the old transaction, which would otherwise give no outcome.
         { dedupeTransactionIOS: false },
       );
-      const errors = purchaseErrorListener(({ code }) => {
+      purchaseErrorListener(({ code }) => {
         if (hasAskedToBuy) listener({ kind: outcomes.get(code) ?? 'failed' });
       });
-      return () => {
-        updates.remove();
-        errors.remove();
-      };
     },
   };
 }

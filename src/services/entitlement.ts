@@ -18,9 +18,8 @@ export interface Entitlement {
   /** Null until the cache has been read. No ad is asked for meanwhile. */
   adFree: boolean | null;
   news: PurchaseNews | null;
-  /** Reads the cache, then asks the store, and listens to it until `stop`. */
+  /** Reads the cache, then asks the store and listens to it. */
   start(): Promise<void>;
-  stop(): void;
   buy(): Promise<void>;
   restore(): Promise<void>;
 }
@@ -30,7 +29,6 @@ export function createEntitlement({
   keyValue,
 }: Pick<Ports, 'billing' | 'keyValue'>): StoreApi<Entitlement> {
   return createStore<Entitlement>((set, get) => {
-    let stopListening: (() => void) | undefined;
     let grants = 0;
 
     /** Saves before finishing: the store offers an unfinished purchase again at the next launch. */
@@ -73,10 +71,9 @@ export function createEntitlement({
       news: null,
       async start() {
         set({ adFree: (await keyValue.getItem(cacheKey).catch(() => null)) === 'true' });
-        stopListening = billing.listen(hear);
+        billing.listen(hear);
         await check(false).catch(() => undefined);
       },
-      stop: () => stopListening?.(),
       async buy() {
         set({ news: null });
         await billing.buy().catch(() => set({ news: get().news ?? 'unreachable' }));

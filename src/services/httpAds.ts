@@ -4,7 +4,7 @@ import { endpoint, request } from './http';
 
 const maxReplyLength = 64 * 1024;
 
-export const isHttpsLink = (url: string): boolean => /^https:\/\/[^\s/\\@]+([/?#]\S*)?$/i.test(url);
+const isHttpsLink = (url: string): boolean => /^https:\/\/[^\s/\\@]+([/?#]\S*)?$/i.test(url);
 
 const adSchema = z.object({
   id: z.string(),

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Ad } from '../ports';
 import type { Entitlement } from '../services/entitlement';
-import { isHttpsLink } from '../services/httpAds';
 import { usePorts, useSession } from './context';
 
 export const useEntitlement = (): Entitlement => useStore(useSession().entitlement);
@@ -27,5 +26,5 @@ export function useAd(): Ad | null {
     staleTime: 60_000,
     enabled,
   });
-  return wanted && data && isHttpsLink(data.url) ? data : null;
+  return wanted && data ? data : null;
 }

@@ -40,7 +40,6 @@ async function startAfresh(
     status: 'open',
     book,
     profile: await findProfile(book.db),
-    resume: null,
   });
   void session.queries.resetQueries();
   await emptyCache(book.files).catch(reportTo(session));

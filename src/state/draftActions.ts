@@ -57,7 +57,8 @@ export function useDraftActions(): DraftActions {
           .catch((error: unknown) => failures.push(error));
       }
     } finally {
-      await markPlace(session, { jobId });
+      const stillHere = session.device.getState().openDraft?.takingPhoto;
+      if (stillHere) await markPlace(session, { jobId });
     }
     await reload();
     if (failures.length > 0) throw failures[0];
@@ -81,6 +82,7 @@ export function useDraftActions(): DraftActions {
       await flush();
       const finishedNow = await write((book) => finishJob(book, jobId, signature, session.rules));
       if (finishedNow) session.ports.analytics.capture('job_finished');
+      void markPlace(session, null);
       await reload();
     },
     remove: () => writeAndTidy(() => deleteDraft(db, jobId)),

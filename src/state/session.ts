@@ -19,8 +19,6 @@ export interface BookState {
   profile: Profile | null;
   /** Why the book would not open. */
   error?: unknown;
-  /** The draft that was open when the app last ended. */
-  resume?: OpenDraft | null;
 }
 
 /** Everything that lives as long as the app does. */
@@ -33,7 +31,7 @@ export interface Session {
   entitlement: StoreApi<Entitlement>;
 }
 
-export const createSession = (ports: Ports, rules: ThresholdRule[]): Session => ({
+const createSession = (ports: Ports, rules: ThresholdRule[]): Session => ({
   ports,
   rules,
   // Reads are local and only our own writes outdate them. Nothing outlives its screen, so no
@@ -58,7 +56,7 @@ export const reportTo =
 /** Forgets the open draft too, so that a screen that cannot be drawn is not returned to for ever. */
 export function noteCrash(session: Session, error: unknown): void {
   reportTo(session)(error);
-  session.bookState.setState({ resume: null });
+  session.device.setState({ openDraft: null });
   void markPlace(session, null);
 }
 
@@ -82,12 +80,8 @@ export async function openSessionBook(session: Session): Promise<void> {
     const profile = await findProfile(book.db);
     const { openDraft } = session.device.getState();
     const job = openDraft && (await findJob(book.db, openDraft.jobId));
-    session.bookState.setState({
-      status: 'open',
-      book,
-      profile,
-      resume: job?.status === 'draft' ? openDraft : null,
-    });
+    if (job?.status !== 'draft') session.device.setState({ openDraft: null });
+    session.bookState.setState({ status: 'open', book, profile });
     tidyMedia(session, book);
   } catch (error) {
     reportTo(session)(error);
@@ -96,7 +90,7 @@ export async function openSessionBook(session: Session): Promise<void> {
   }
 }
 
-export async function startSession(session: Session): Promise<void> {
+async function startSession(session: Session): Promise<void> {
   const carryOn = reportTo(session);
   void session.entitlement.getState().start();
   await Promise.all([
@@ -106,9 +100,17 @@ export async function startSession(session: Session): Promise<void> {
   await openSessionBook(session);
 }
 
-export async function endSession({ entitlement, bookState, queries }: Session): Promise<void> {
-  entitlement.getState().stop();
-  queries.clear();
-  const { book } = bookState.getState();
-  if (book) await closeBook(book);
+const sessions = new WeakMap<Ports, Session>();
+
+/**
+ * One session for as long as the ports live. Android can mount the app again in the same
+ * JavaScript runtime, and a second session on the same book would not share its media lock.
+ */
+export function sessionFor(ports: Ports, rules: ThresholdRule[]): Session {
+  let session = sessions.get(ports);
+  if (!session) {
+    sessions.set(ports, (session = createSession(ports, rules)));
+    void startSession(session);
+  }
+  return session;
 }

@@ -59,10 +59,13 @@ export const openSuccessor = async (ports: BookPorts): Promise<Book> =>
 export const takeOver = ({ files, number, now }: Book): Promise<void> =>
   files.appendText(`${successors}/${number}`, now().toISOString());
 
-export async function deleteEarlierBooks({ files, number: current }: Book): Promise<void> {
-  for (let number = 1; number < current; number += 1) {
+/** Those that were set aside, and a successor whose restore never ended. */
+export async function deleteOtherBooks({ files, number: current }: Book): Promise<void> {
+  for (let number = 1; number <= current + 1; number += 1) {
+    if (number === current) continue;
     await files.remove(mediaRoot({ number }));
-    await files.remove(`data/${databaseName(number)}`);
+    for (const ending of ['', '-journal'])
+      await files.remove(`data/${databaseName(number)}${ending}`);
   }
 }
 

@@ -3,7 +3,7 @@ import type { FilePath } from '../ports';
 import type { Book } from './book';
 import { clearLeftovers } from './collectMedia';
 import { mediaPath, mediaReferences } from './media';
-import { deleteEarlierBooks } from './openBook';
+import { deleteOtherBooks } from './openBook';
 import { refreshOwing } from './owing';
 import { recordTables, type Db, type Records, type RecordTable } from './schema';
 import { checkStaging } from './staging/check';
@@ -94,7 +94,7 @@ export const replaceBook = (book: Book, { fill, confirm }: Replacement): Promise
 
 /** Keeps only the sheet counter, so that no number is used twice on this phone. */
 export async function deleteAllData(book: Book): Promise<void> {
-  await deleteEarlierBooks(book);
+  await deleteOtherBooks(book);
   await withNewMediaFolder(book, async (mediaFolder) => {
     await book.db.transaction().execute((tx) => empty(tx, mediaFolder));
     return true;

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
-import { useBackButton } from './overlays';
+import { useBackButton } from './useBackButton';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { column, radius, space } from './tokens';

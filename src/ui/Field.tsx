@@ -103,6 +103,7 @@ export function Field({
             aria-invalid={!!error}
             accessibilityHint={error}
             autoComplete="off"
+            maxFontSizeMultiplier={2}
             placeholderTextColor={palette.muted}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}

@@ -46,13 +46,19 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
 });
 
+interface SegmentedProps<T> extends GroupProps<T> {
+  /** For a track that shares a line: on a phone, growing options would swell it to the full width. */
+  snug?: boolean;
+}
+
 /** A few short options in one track. */
 export function Segmented<T extends string>({
   label,
   options,
   value,
   onChange,
-}: GroupProps<T>): ReactNode {
+  snug,
+}: SegmentedProps<T>): ReactNode {
   const { sunken, chosen } = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: sunken }]}>
@@ -65,7 +71,12 @@ export function Segmented<T extends string>({
             aria-checked={checked}
             label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.option, styles.segment, checked && { backgroundColor: chosen }]}
+            style={[
+              styles.option,
+              styles.segment,
+              snug && { flexGrow: 0 },
+              checked && { backgroundColor: chosen },
+            ]}
           >
             <Text kind="label" colour={checked ? 'onChosen' : 'text'} centred>
               {option.label}

@@ -60,6 +60,8 @@ export const photos = {
   remove: 'Remove photo',
   lost: 'Lost',
   notAdded: 'A photo was not added',
+  notCopied:
+    'It could not be copied. A photo kept only in iCloud needs a signal, and any photo needs free space.',
   lostBehindCamera:
     'The app was closed while you were adding a photo, so that photo was lost. Everything else is here.',
   cameraDenied: 'Camera access is off',

@@ -19,7 +19,7 @@ export function EditCustomerScreen({ route }: RouteOf<'EditCustomer'>): ReactNod
     save: (contact) => actions.save({ ...customer, ...contact }, null),
   });
   return (
-    <FormPage title={t('customer.edit')} submit={form.submit}>
+    <FormPage title={t('customer.edit')} form={form}>
       <Field kind="name" label={t('customer.name')} {...textField(form, 'name')} />
       <PhoneAndEmailFields form={form} />
       <Text kind="small" colour="muted">

@@ -22,11 +22,7 @@ export function EditVehicleScreen({ route }: RouteOf<'EditVehicle'>): ReactNode 
     ...ending,
   });
   return (
-    <FormPage
-      title={t(vehicle ? 'vehicle.edit' : 'vehicle.new')}
-      submit={form.submit}
-      submitLabel={label}
-    >
+    <FormPage title={t(vehicle ? 'vehicle.edit' : 'vehicle.new')} form={form} submitLabel={label}>
       <VehicleFields form={form} />
       {vehicle && (
         <Text kind="small" colour="muted">

@@ -37,7 +37,7 @@ export function NewCustomerScreen({ route: { params } }: RouteOf<'NewCustomer'>)
     ...ending,
   });
   return (
-    <FormPage title={t('customer.new')} submit={form.submit} submitLabel={label}>
+    <FormPage title={t('customer.new')} form={form} submitLabel={label}>
       <Field
         kind="name"
         autoFocus={!params.name}

@@ -21,6 +21,7 @@ export function NewJobScreen({ route }: RouteOf<'NewJob'>): ReactNode {
   const [search, setSearch] = useState('');
   const { plate: newPlate } = route.params;
   const typed = search.trim();
+  const matches = useCustomerSearch(typed);
   const typedPlate = !newPlate && looksLikeRegistration(typed) ? typed.toUpperCase() : undefined;
 
   function pick({ id: customerId, vehicleCount }: CustomerMatch): void {
@@ -36,15 +37,7 @@ export function NewJobScreen({ route }: RouteOf<'NewJob'>): ReactNode {
     });
 
   const nobody = typed ? (
-    <EmptyState icon="search" title={t('customers.noMatch')} text={t('newJob.carriesOver')}>
-      {!!typedPlate && (
-        <Button
-          icon="customers"
-          label={t('newJob.existingOwner')}
-          onPress={() => nav.push('NewJob', { plate: typedPlate })}
-        />
-      )}
-    </EmptyState>
+    <EmptyState icon="search" title={t('customers.noMatch')} text={t('newJob.carriesOver')} />
   ) : (
     <EmptyState icon="vehicle" title={t('newJob.first')} text={t('newJob.firstHint')} />
   );
@@ -61,11 +54,20 @@ export function NewJobScreen({ route }: RouteOf<'NewJob'>): ReactNode {
         />
       }
       footer={
-        <Button kind="main" icon="addCustomer" label={t('customer.new')} onPress={addCustomer} />
+        <>
+          {!!typedPlate && matches.data?.length === 0 && (
+            <Button
+              icon="customers"
+              label={t('newJob.existingOwner')}
+              onPress={() => nav.push('NewJob', { plate: typedPlate })}
+            />
+          )}
+          <Button kind="main" icon="addCustomer" label={t('customer.new')} onPress={addCustomer} />
+        </>
       }
     >
       <PagedList
-        read={useCustomerSearch(typed)}
+        read={matches}
         view={typed}
         empty={nobody}
         row={(customer) => (

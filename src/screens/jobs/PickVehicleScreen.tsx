@@ -41,7 +41,7 @@ export function PickVehicleScreen({ route }: RouteOf<'PickVehicle'>): ReactNode 
           </RowCard>
         ) : (
           <Waiting read={read} />
-        )}{' '}
+        )}
       </Body>
     </Page>
   );

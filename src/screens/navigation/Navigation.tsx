@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
-import { useBookState } from '../../state/context';
+import { useSession } from '../../state/context';
 import type { OpenDraft } from '../../state/deviceSettings';
 import { usePalette } from '../../ui/theme';
 import { CustomerScreen } from '../customers/CustomerScreen';
@@ -32,7 +32,7 @@ function backInto({ jobId, position, takingPhoto }: OpenDraft): InitialState {
 }
 
 export function Navigation(): ReactNode {
-  const resume = useBookState((state) => state.resume);
+  const { openDraft } = useSession().device.getState();
   const { ground } = usePalette();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
@@ -41,7 +41,7 @@ export function Navigation(): ReactNode {
   return (
     <NavigationContainer
       theme={theme}
-      initialState={resume ? backInto(resume) : undefined}
+      initialState={openDraft ? backInto(openDraft) : undefined}
       documentTitle={{ enabled: false }}
     >
       <Root.Navigator screenOptions={{ headerShown: false }}>

@@ -17,7 +17,7 @@ export function BusinessScreen(): ReactNode {
     save: useProfileActions().update,
   });
   return (
-    <FormPage title={t('business.title')} submit={form.submit}>
+    <FormPage title={t('business.title')} form={form}>
       <Text
         kind="small"
         colour="muted"

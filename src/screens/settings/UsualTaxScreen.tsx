@@ -17,7 +17,7 @@ export function UsualTaxScreen(): ReactNode {
     save: (tax) => update({ tax }),
   });
   return (
-    <FormPage title={t('price.tax')} submit={form.submit}>
+    <FormPage title={t('price.tax')} form={form}>
       <Text kind="small" colour="muted">
         {t('settings.taxHint')}
       </Text>

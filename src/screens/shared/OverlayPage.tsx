@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
-import { useBackButton } from '../../ui/overlays';
+import { useBackButton } from '../../ui/useBackButton';
 import { Screen, type ScreenProps } from '../../ui/Screen';
 import { useWords } from './words';
 

@@ -4,6 +4,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Body, Screen, type ScreenProps } from '../../ui/Screen';
 import { useGoBack, useNav } from './routes';
 import type { Action } from './useAction';
+import type { Fields } from './useFields';
 import { useWords } from './words';
 
 /** One of the drawer's screens. */
@@ -30,11 +31,19 @@ export function Page(props: ScreenProps): ReactNode {
 }
 
 interface FormPageProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'children'> {
-  submit: Action<[]>;
+  form: { submit: Action<[]>; fields: Fields };
   submitLabel?: string;
 }
 
-export function FormPage({ submit, submitLabel, children, ...page }: FormPageProps): ReactNode {
+export function FormPage({
+  form: {
+    submit,
+    fields: { scroller },
+  },
+  submitLabel,
+  children,
+  ...page
+}: FormPageProps): ReactNode {
   const t = useWords();
   return (
     <Page
@@ -48,7 +57,7 @@ export function FormPage({ submit, submitLabel, children, ...page }: FormPagePro
         />
       }
     >
-      <Body>{children}</Body>
+      <Body ref={scroller}>{children}</Body>
     </Page>
   );
 }

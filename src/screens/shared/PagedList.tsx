@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { PagedRead } from '../../state/reads';
 import { column, space } from '../../ui/tokens';
 import { Waiting } from './Waiting';
@@ -23,6 +24,7 @@ export function PagedList<Row>({
   row,
   numColumns,
 }: Props<Row>): ReactNode {
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   const ref = useRef<FlashListRef<Row>>(null);
   useEffect(() => ref.current?.scrollToTop({ animated: false }), [view]);
   return (
@@ -35,7 +37,7 @@ export function PagedList<Row>({
         keyboardDismissMode="on-drag"
         // Otherwise a new job at the top would be scrolled out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: space.l }}
+        contentContainerStyle={{ paddingBottom: space.l + keyboardHeight }}
         ListHeaderComponent={header}
         ListEmptyComponent={read.data && !read.error ? empty : null}
         ListFooterComponent={read.data && !read.error ? null : <Waiting read={read} />}

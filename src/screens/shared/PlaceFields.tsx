@@ -47,7 +47,9 @@ export function UnitToggle<Q extends Quantity>({
   const t = useWords();
   const units: readonly Unit<Q>[] = unitsOf[quantity];
   const options = units.map((value) => ({ value, label: t(`units.name.${value as Unit}`) }));
-  return <Segmented label={t(`units.of.${quantity as Quantity}`)} options={options} {...props} />;
+  return (
+    <Segmented snug label={t(`units.of.${quantity as Quantity}`)} options={options} {...props} />
+  );
 }
 
 export function UnitChoices({ value, onChange }: Props<Units>): ReactNode {

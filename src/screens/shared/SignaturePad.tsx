@@ -6,7 +6,7 @@ import { isSignature, type Point, type Stroke } from '../../domain/signature';
 import { Alert } from '../../ui/Alert';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
-import { useBackButton } from '../../ui/overlays';
+import { useBackButton } from '../../ui/useBackButton';
 import { Text } from '../../ui/Text';
 import { usePalette } from '../../ui/theme';
 import { column, radius, space } from '../../ui/tokens';
@@ -25,6 +25,7 @@ export function useSigning(): Signing {
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [checked, setChecked] = useState<Stroke[]>();
   function check(): boolean {
+    Keyboard.dismiss();
     setChecked(strokes);
     return isSignature(strokes);
   }
@@ -56,6 +57,7 @@ export function SignaturePad({ signing, prompt }: { signing: Signing; prompt: st
   const pan = usePanGesture({
     minDistance: 0,
     maxPointers: 1,
+    // Keeps the callbacks, which set React state, on the JavaScript thread.
     disableReanimated: true,
     onBegin(event) {
       const point = pointOf(event);

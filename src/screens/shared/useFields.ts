@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { firstProblem, type Problems } from '../../domain/form';
 import type { Problem } from '../../domain/refusal';
 import { problemText } from '../../i18n/problemText';
 import type { FieldProps } from '../../ui/Field';
+import type { Scroller } from '../../ui/Screen';
 import type { Fault } from './routes';
 import { useWords } from './words';
 
@@ -18,6 +19,8 @@ const unfinished: Problem['code'][] = [
 ];
 
 export interface Fields {
+  /** For the form's `Body`. */
+  scroller: RefObject<Scroller | null>;
   error(name: string): string | undefined;
   bind(name: string): Pick<FieldProps, 'error' | 'ref'>;
   /** Whether the form is free of problems. If not, shows them all and goes to the first. */
@@ -28,6 +31,7 @@ export interface Fields {
 export function useFields(problems: Problems, fault?: Fault, reminders: Problems = {}): Fields {
   const t = useWords();
   const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const scroller = useRef<Scroller>(null);
   const [submitted, setSubmitted] = useState(false);
   useEffect(() => inputs.get(fault?.field ?? '')?.focus(), [inputs, fault]);
 
@@ -39,6 +43,7 @@ export function useFields(problems: Problems, fault?: Fault, reminders: Problems
   }
 
   return {
+    scroller,
     error,
     bind: (name) => ({ error: error(name), ref: (input) => void inputs.set(name, input) }),
     check() {
@@ -46,6 +51,8 @@ export function useFields(problems: Problems, fault?: Fault, reminders: Problems
       if (!first) return true;
       setSubmitted(true);
       inputs.get(first.field)?.focus();
+      // On a phone the field may have kept the focus, and then focusing it scrolls nothing.
+      scroller.current?.assureFocusedInputVisible();
       return false;
     },
   };

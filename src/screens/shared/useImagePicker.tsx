@@ -15,7 +15,7 @@ export function useImagePicker(
   const ports = usePorts();
   const { camera, links } = ports;
   const show = useOverlay();
-  const { choose, confirm } = useDialogs();
+  const { choose, confirm, tell } = useDialogs();
 
   async function pick(limit: number): Promise<PickedImages> {
     const { gallery } = ports;
@@ -26,7 +26,12 @@ export function useImagePicker(
       <LibraryGrid library={gallery} limited={access === 'limited'} limit={limit} close={close} />
     ));
     const paths: FilePath[] = [];
-    for (const uri of uris ?? []) paths.push(await gallery.copy(uri, maxSide));
+    for (const uri of uris ?? []) {
+      const path = await gallery.copy(uri, maxSide).catch(() => null);
+      if (path) paths.push(path);
+    }
+    if (uris && paths.length < uris.length)
+      await tell({ title: t('photos.notAdded'), message: t('photos.notCopied') });
     return { status: 'picked', paths };
   }
 

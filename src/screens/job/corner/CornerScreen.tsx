@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { lacksTorque } from '../../../domain/finishRules';
 import type { Problems } from '../../../domain/form';
 import {
@@ -17,7 +17,7 @@ import { Alert } from '../../../ui/Alert';
 import { Button, IconButton } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
-import { Body, Screen, type Scroller } from '../../../ui/Screen';
+import { Body, Screen } from '../../../ui/Screen';
 import { useDialogs } from '../../shared/dialogs';
 import { useGoBack, useNav, type RouteOf } from '../../shared/routes';
 import { useAction } from '../../shared/useAction';
@@ -41,7 +41,6 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
   const nav = useNav();
   const goBack = useGoBack();
   const { confirm } = useDialogs();
-  const scroller = useRef<Scroller>(null);
   const { detail, form: jobForm, editCorner, saveCorners } = useOpenJob((open) => open);
   const recorded = cornerAt(detail.corners, position);
   const asRecorded = cornerFormOf(recorded, useProfile().units);
@@ -58,6 +57,7 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
   const wanted: Problems =
     fault && lacksTorque(corners[0]) ? { torque: { code: 'torqueNeeded' } } : {};
   const fields = useFields(problems, fault, wanted);
+  const { scroller } = fields;
 
   function change(changes: Partial<CornerForm>): void {
     const next = { ...values, ...changes };

@@ -72,7 +72,7 @@ export function TreadInput(props: Props<'tread'>): ReactNode {
     <Stack gap="xs">
       <ReadingInput quantity="tread" {...props} />
       {reading && (
-        <Text kind="small" aria-live="polite">
+        <Text kind="small" accessibilityLiveRegion="polite">
           {comparisonLine(t, reading, rule)}
         </Text>
       )}

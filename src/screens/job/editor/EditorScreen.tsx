@@ -32,6 +32,7 @@ export function EditorScreen({ route }: RouteOf<'Editor'>): ReactNode {
   const { job, customer, vehicle } = detail;
   const { value, problems } = readJobForm(values, job.currency);
   const form = { values, change, fields: useFields(problems) };
+  const { scroller } = form.fields;
   const [extrasShown, setExtrasShown] = useState(!!(values.odometer || values.orderReference));
   const setState = useAction(draft.setState, t('common.notSaved'));
   useReturnHere();
@@ -57,7 +58,7 @@ export function EditorScreen({ route }: RouteOf<'Editor'>): ReactNode {
         </>
       }
     >
-      <Body banner={<Diagram />}>
+      <Body ref={scroller} banner={<Diagram />}>
         {route.params.photoLost && <Notice text={t('photos.lostBehindCamera')} />}
         {!!job.correctsJobId && (
           <Notice

@@ -37,7 +37,7 @@ export function DayStepper({ label, day, latest, onChange }: Props): ReactNode {
         <Row style={{ gap: 0 }}>
           {step('muchEarlier')}
           {step('earlier')}
-          <Text kind="strong" centred aria-live="polite" style={{ flex: 1 }}>
+          <Text kind="strong" centred accessibilityLiveRegion="polite" style={{ flex: 1 }}>
             {formatDate(day, region, 'medium')}
           </Text>
           {step('later')}

@@ -38,7 +38,7 @@ function Payments({ payments }: { payments: Payment[] }): ReactNode {
     <FormPage
       title={t('payment.title')}
       subtitle={balanceText(t, job, payments, useProfile().paymentsSince)}
-      submit={form.submit}
+      form={form}
       submitLabel={t('payment.record')}
     >
       <MoneyField
@@ -65,5 +65,9 @@ function Payments({ payments }: { payments: Payment[] }): ReactNode {
 
 export function PaymentsScreen(): ReactNode {
   const read = usePayments(useFinishedJob().job.id);
-  return read.data ? <Payments payments={read.data} /> : <WaitingPage read={read} />;
+  return read.data ? (
+    <Payments key={read.data.length} payments={read.data} />
+  ) : (
+    <WaitingPage read={read} />
+  );
 }

@@ -28,6 +28,7 @@ export function BreakdownScreen({ route }: RouteOf<'Breakdown'>): ReactNode {
   const { lines, tax } = form.breakdown ?? { lines: [], tax: taxFormOf(null) };
   const { value, problems } = readPricing({ ...form, price: '' }, currency);
   const fields = useFields(problems, route.params.fault);
+  const { scroller } = fields;
 
   const change = (changes: Partial<BreakdownForm>): void =>
     edit({ breakdown: { lines, tax, ...changes } });
@@ -57,7 +58,7 @@ export function BreakdownScreen({ route }: RouteOf<'Breakdown'>): ReactNode {
   );
   return (
     <Page title={t('price.breakdownTitle')} subtitle={detail.vehicle.plate} footer={footer}>
-      <Body>
+      <Body ref={scroller}>
         {lines.map((line, index) => (
           <LineCard
             key={index}

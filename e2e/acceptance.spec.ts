@@ -34,6 +34,7 @@ test('acceptance 2, UK labels: front left is NSF, and LF on a new job in the US'
   await app.goTo('Settings');
   await app.choose('United States');
   await app.choose('Ohio');
+  await expect(app.control('radio', '32nds')).toBeChecked();
   await app.jobForKnown('AB12 CDE');
   expect(await app.control('button', 'LF').boundingBox()).toEqual(frontLeft);
 

@@ -95,3 +95,53 @@ test('a typo in the customer is put right from the editor, and an unprintable na
   await app.tap('Finish');
   await expect(app.page.getByRole('status')).toContainText('王 伟 👍');
 });
+
+test('the second half of a double tap lands on nothing: not the next line, nor the next screen', async ({
+  app,
+}) => {
+  await app.wheel('NSF', 'Inspected');
+  await app.type({ Price: '100' });
+  await app.tap('Breakdown');
+  await expect(app.field('Unit price, line 1')).toHaveValue('100');
+  await app.tap('Add a line');
+  await app.type({ 'Description, line 2': 'Valve', 'Unit price, line 2': '5' });
+  await app.control('button', 'Remove, line 1').dblclick();
+  await expect(app.field('Description')).toHaveValue('Valve');
+  await app.control('button', 'Done').dblclick();
+  await app.tap('Price £5.00');
+  await expect(app.control('heading', 'Price breakdown')).toBeVisible();
+});
+
+test('a DOT code noted before the tire was replaced is not passed off as the new tire’s', async ({
+  app,
+}) => {
+  await app.wheel('NSF', 'Inspected', { 'DOT code': 'OLD 0115' });
+  await app.tap('NSF');
+  await app.choose('Replaced');
+  await app.type({ Torque: '120' });
+  await app.tap('Save');
+  await app.tap('The removed tyre’s');
+  await app.finish();
+  const text = await app.sheetText();
+  expect(text).toContain('REPLACED');
+  expect(text).not.toMatch(/OLD 0115|Total/);
+});
+
+test('a draft can be moved to another of the customer’s vehicles, and no plate is added twice', async ({
+  app,
+}) => {
+  await app.goTo('Customers');
+  await app.tap('Seán');
+  await app.tap('Add vehicle');
+  await app.type({ Registration: 'ab12cde' });
+  await app.tap('Save');
+  await expect(app.dialog).toContainText('already has a vehicle with that registration');
+  await app.tap('OK');
+  await app.type({ Registration: 'XY70 ABC' });
+  await app.tap('Save');
+  await app.tap('Seán');
+  await app.tap('Job options');
+  await app.tap('Move to another vehicle');
+  await app.tap('XY70 ABC');
+  await expect(app.control('heading', 'XY70 ABC')).toBeVisible();
+});

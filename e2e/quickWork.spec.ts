@@ -72,13 +72,16 @@ test('an unknown plate carries over, to a new customer or to an existing one', a
 test('a ticked wheel is not overwritten without a word', async ({ app }) => {
   await app.newJob();
   await app.wheel('OSF', 'Pressure only', { Tread: '5', Pressure: '30' });
+  await app.tap('OSF');
+  await app.type({ Torque: '9' });
+  await app.tap('Close');
   await app.tap('NSF');
   await expect(app.page.getByRole('checkbox', { checked: true })).toHaveCount(0);
   await app.choose('Inspected');
   await app.type({ Pressure: '34' });
   await app.tap('This axle');
   await app.tap('Save 2 wheels');
-  await expect(app.dialog).toContainText('OSF: Action, Pressure');
+  await expect(app.dialog).toContainText('OSF: Action, Pressure, Unsaved changes');
   await app.tap('Overwrite');
   await expect(app.control('button', 'OSF')).toHaveText('OSFInspected5 mm');
 });

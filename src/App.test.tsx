@@ -1,10 +1,11 @@
 import { writeFileSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { addDraft, addFinished, addVehicle, newBook } from '../test/builders';
 import { memoryKeyValue } from '../test/memoryKeyValue';
 import { readPdf } from '../test/pdf/readPdf';
 import { control, renderApp, tap } from '../test/renderApp';
 import { fakeBilling } from '../test/fakeBilling';
+import { App } from './App';
 import { thresholdRules } from './i18n/thresholdRules';
 import { preloadSheetMaker } from './state/sheetFile';
 import { closeBook } from './storage/openBook';
@@ -51,6 +52,17 @@ test('a render error is reported, and shows a screen that recovers', async () =>
   expect(await control('Seán')).toBeOnTheScreen();
   expect(ports.analytics.exceptions).toEqual([error]);
   quiet.mockRestore();
+});
+
+test('mounted again, as Android may do, the app carries on with the book that it has open', async () => {
+  const { ports } = renderApp(await folderWithJobs());
+  await tap('Later');
+  await waitFor(() => expect(ports.keyValue.items.get('settings')).toContain('jobId'));
+  screen.unmount();
+  const open = jest.spyOn(ports.databases, 'open');
+  render(<App ports={ports} rules={thresholdRules} />);
+  expect(await control('Finish$')).toBeOnTheScreen();
+  expect(open).not.toHaveBeenCalled();
 });
 
 test('a database that will not open is explained, with Restore on offer and no first run', async () => {

@@ -14,6 +14,7 @@ import { UnopenedScreen } from './screens/start/UnopenedScreen';
 import { SessionContext, useBookState, useDevice, useSession } from './state/context';
 import { noteCrash, sessionFor } from './state/session';
 import { OverlayHost } from './ui/overlays';
+import { TapShield } from './ui/TapShield';
 import { Asphalt, PaletteContext } from './ui/theme';
 import { palettes } from './ui/tokens';
 
@@ -39,6 +40,7 @@ function Shell(): ReactNode {
             <Front />
           </OverlayHost>
         </CrashBoundary>
+        <TapShield />
       </RegionContext>
     </PaletteContext>
   );

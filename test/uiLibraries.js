@@ -10,3 +10,6 @@ jest.mock(
 );
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+
+// keyboard-controller's set-up hands out a plain ScrollView, without this method of its own.
+require('react-native').ScrollView.prototype.assureFocusedInputVisible = () => undefined;

@@ -179,6 +179,7 @@ async function fullBook(app: Fitter, stop: Stop): Promise<void> {
   await stop('usual-tax');
   await app.tap('Back');
   await app.tap('Track payments', 'switch');
+  await app.tap('Stop tracking');
   await app.page.getByRole('switch', { checked: false }).click();
   await stop('payments-dialog');
   await app.tap('My first job');

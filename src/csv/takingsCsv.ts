@@ -64,7 +64,7 @@ function cellsOf({
     total: moneyDigits(job.price),
     replaces: frozen.replacesSheet,
     paid: tracked ? moneyDigits(job.paid) : null,
-    owed: tracked ? moneyDigits(job.owed ?? 0) : null,
+    owed: tracked ? moneyDigits(job.price - job.paid) : null,
   };
 }
 

@@ -33,5 +33,6 @@ export const freezeJob = (
     vehicle: vehicleLabelSchema.parse(vehicle),
     business: businessSchema.parse(business),
     replacesSheet: corrected?.sheetNumber ?? null,
+    firstSignedOn: corrected?.frozen?.firstSignedOn ?? corrected?.frozen?.localDate ?? null,
   },
 });

@@ -44,7 +44,8 @@ test.each([
   expect(() => readValue(beyond, unit)).toThrow('outOfRange');
 });
 
-test('a fraction that is not in 32nds is refused by name', () => {
+test('a fraction that is not in 32nds, or a unit that is not offered, is refused by name', () => {
+  expect(() => readValue('220 kPa', 'psi')).toThrow('unknownUnit');
   expect(() => readValue('1/16', '32nds')).toThrow('not32nds');
 });
 

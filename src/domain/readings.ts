@@ -91,6 +91,7 @@ export function readValue(typed: string, unit: Unit): Decimal | null {
   if (!text) return null;
   const digits = text.replace(facts[unit].typed, '');
   if ((unit === 'mm' || unit === '32nds') && /\d ?[/⁄]/.test(digits)) throw new Refusal('not32nds');
+  if (/^[\d., ]+[a-z]+$/i.test(digits)) throw new Refusal('unknownUnit');
   const value = readDecimal(digits, limits.decimalPlaces);
   if (value === null) throw new Refusal('notANumber');
   if (!isInRange({ value, unit })) {

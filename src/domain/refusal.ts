@@ -16,6 +16,8 @@ export type InputProblem =
   | 'notAnEmail'
   | 'notAPhone'
   | 'notARegistration'
+  | 'unknownUnit'
+  | 'sourceTaken'
   | 'chooseAction'
   | 'chooseState';
 
@@ -28,7 +30,7 @@ export type JobProblem =
   | 'tooManyPhotos'
   | 'draftTooLarge'
   | 'alreadyCorrected'
-  | 'vehicleHasJobs'
+  | 'vehicleExists'
   | 'recordGone'
   | 'notAnImage'
   | 'heicImage'

@@ -9,7 +9,8 @@ export function balanceText(
   payments: Payment[],
   paymentsSince: string | null,
 ): string {
-  if (payments.length === 0 && job.takingsAt < (paymentsSince ?? '')) return t('payment.untracked');
+  if (payments.length === 0 && (job.price === 0 || job.takingsAt < (paymentsSince ?? '')))
+    return t('payment.untracked');
   const balance = balanceOf(job.price, payments);
   if (balance === 0) return t('payment.paidInFull');
   return t(balance > 0 ? 'payment.owed' : 'payment.overpaid', {

@@ -16,7 +16,6 @@ export type SheetMedia = Map<string, Uint8Array | null>;
 export interface Frame {
   width: number;
   height: number;
-  centred?: boolean;
 }
 
 function drawStrokes({ doc }: Pen, strokes: Stroke[], frame: Box): void {
@@ -56,7 +55,7 @@ export const picture = (
   pen: Pen,
   media: SheetMedia,
   name: string,
-  { width, height, centred }: Frame,
+  { width, height }: Frame,
 ): Block => ({
   height,
   draw(x, y) {
@@ -67,7 +66,6 @@ export const picture = (
         pen.doc.image(bytes, x, y, {
           fit: [width, height],
           valign: 'center',
-          align: centred ? 'center' : undefined,
         });
     } catch {
       const note = stack(

@@ -7,7 +7,13 @@ import {
 } from '../storage/customers';
 import { searchCustomers, type CustomerMatch } from '../storage/customerSearch';
 import { cornerHistory, earlierEntries, type PastCorner } from '../storage/tireHistory';
-import { deleteVehicle, getVehicle, saveCustomerAndVehicle, vehiclesOf } from '../storage/vehicles';
+import {
+  deleteVehicle,
+  getVehicle,
+  hasJobs,
+  saveCustomerAndVehicle,
+  vehiclesOf,
+} from '../storage/vehicles';
 import { useBook } from './context';
 import { usePagedRead, useRead, useReadOnce, type PagedRead, type Read } from './reads';
 import { emptyCache } from './session';
@@ -24,10 +30,13 @@ export const useCustomer = (id: string): Read<{ customer: Customer; vehicles: Ve
     vehicles: await vehiclesOf(db, id),
   }));
 
-export const useVehicle = (id: string): Read<{ vehicle: Vehicle; history: PastCorner[] }> =>
+export const useVehicle = (
+  id: string,
+): Read<{ vehicle: Vehicle; history: PastCorner[]; used: boolean }> =>
   useRead(['vehicle', id], async ({ db }) => ({
     vehicle: await getVehicle(db, id),
     history: await cornerHistory(db, id),
+    used: await hasJobs(db, id),
   }));
 
 export const useEarlierEntries = (
@@ -39,6 +48,7 @@ export const useEarlierEntries = (
 
 interface CustomerActions {
   save(customer: Customer | null, vehicle: Vehicle | null): Promise<void>;
+  vehiclesOf(customerId: string): Promise<Vehicle[]>;
   stakeOf(id: string): Promise<CustomerStake>;
   removeCustomer(id: string): Promise<void>;
   removeVehicle(id: string): Promise<void>;
@@ -49,6 +59,7 @@ export function useCustomerActions(): CustomerActions {
   const { write, writeAndTidy } = useWrites();
   return {
     save: (customer, vehicle) => write(() => saveCustomerAndVehicle(db, customer, vehicle)),
+    vehiclesOf: (customerId) => vehiclesOf(db, customerId),
     stakeOf: (id) => customerStake(db, id),
     async removeCustomer(id) {
       await emptyCache(files);

@@ -2,10 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { Position } from '../domain/corners';
 import { finishBlocker, type Blocker } from '../domain/finishRules';
+import type { Vehicle } from '../domain/records/customer';
 import type { Stage } from '../domain/records/photo';
 import type { Stroke } from '../domain/signature';
 import type { FilePath } from '../ports';
-import { deleteDraft, setDraftState } from '../storage/drafts';
+import { deleteDraft, setDraftState, setDraftVehicle } from '../storage/drafts';
 import { finishJob } from '../storage/finishJob';
 import { addPhoto, deletePhoto, roomForPhotos } from '../storage/photos';
 import { useBook, useSession } from './context';
@@ -30,6 +31,7 @@ interface DraftActions {
   addPhotos(stage: Stage, pick: PickPhotos): Promise<void>;
   removePhoto(id: string): Promise<void>;
   setState(usState: string): Promise<void>;
+  setVehicle(vehicle: Vehicle): Promise<void>;
   findBlocker(): Promise<Blocker | null>;
   finish(signature: Stroke[]): Promise<void>;
   remove(): Promise<void>;
@@ -72,6 +74,10 @@ export function useDraftActions(): DraftActions {
     },
     async setState(usState) {
       await write(() => setDraftState(db, jobId, usState));
+      await reload();
+    },
+    async setVehicle(vehicle) {
+      await write(() => setDraftVehicle(db, jobId, vehicle));
       await reload();
     },
     async findBlocker() {

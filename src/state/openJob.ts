@@ -76,9 +76,11 @@ export function createOpenJob(session: Session, detail: JobDetail): StoreApi<Ope
 
     saveCorners: (position, corners) =>
       inTurn(async () => {
-        const form = withCorner(get().form, position, null);
-        await write(() => saveCorners(db, job, { position, corners, form }));
-        set({ form: withCorner(get().form, position, null), saveError: null });
+        const ended = [position, ...corners.map((corner) => corner.position)];
+        const withoutThem = (): JobForm =>
+          ended.reduce((form, at) => withCorner(form, at, null), get().form);
+        await write(() => saveCorners(db, job, { position, corners, form: withoutThem() }));
+        set({ form: withoutThem(), saveError: null });
         await get().reload();
       }),
 

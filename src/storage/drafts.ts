@@ -1,7 +1,9 @@
 import type { Position } from '../domain/corners';
 import { readJobForm } from '../domain/forms/jobForm';
 import { limits } from '../domain/limits';
+import { requireCovered } from '../domain/newJob';
 import type { Corner } from '../domain/records/corner';
+import type { Vehicle } from '../domain/records/customer';
 import type { JobForm } from '../domain/records/draftForm';
 import type { Job } from '../domain/records/job';
 import { Refusal } from '../domain/refusal';
@@ -56,6 +58,17 @@ export async function setDraftState(db: Db, id: string, usState: string): Promis
     .where('id', '=', id)
     .where('region', '=', 'US')
     .where('correctsJobId', 'is', null)
+    .execute();
+}
+
+/** Moves a draft to another vehicle of the same customer. */
+export async function setDraftVehicle(db: Db, id: string, vehicle: Vehicle): Promise<void> {
+  requireCovered(vehicle);
+  await db
+    .updateTable('job')
+    .set({ vehicleId: vehicle.id })
+    .where('id', '=', id)
+    .where('customerId', '=', vehicle.customerId)
     .execute();
 }
 

@@ -29,6 +29,9 @@ export const saveCustomerAndVehicle = (
     if (customer) await saveCustomer(tx, customer);
     if (!vehicle) return;
     const { id, customerId, ...details } = vehicle;
+    const owned = await vehiclesOf(tx, customerId);
+    if (owned.some((other) => other.id !== id && other.registration === details.registration))
+      throw new Refusal('vehicleExists');
     await tx
       .insertInto('vehicle')
       .values(vehicle)
@@ -36,13 +39,15 @@ export const saveCustomerAndVehicle = (
       .execute();
   });
 
-export async function deleteVehicle(db: Db, id: string): Promise<void> {
-  const job = await db
+export const hasJobs = async (db: Db, vehicleId: string): Promise<boolean> =>
+  !!(await db
     .selectFrom('job')
     .select('id')
-    .where('vehicleId', '=', id)
+    .where('vehicleId', '=', vehicleId)
     .limit(1)
-    .executeTakeFirst();
-  if (job) throw new Refusal('vehicleHasJobs');
+    .executeTakeFirst());
+
+/** The database refuses this for a vehicle that has jobs. */
+export async function deleteVehicle(db: Db, id: string): Promise<void> {
   await db.deleteFrom('vehicle').where('id', '=', id).execute();
 }

@@ -15,7 +15,7 @@ const looks = {
 
 export type ButtonKind = keyof typeof looks;
 
-export interface ButtonProps extends Pick<TouchProps, 'label' | 'onPress' | 'disabled'> {
+interface ButtonProps extends Pick<TouchProps, 'label' | 'onPress' | 'disabled'> {
   /** Shown in place of the label, where its surroundings already say the rest. */
   text?: string;
   kind?: ButtonKind;
@@ -84,7 +84,9 @@ export function Button({
 export const IconButton = ({
   icon,
   ...props
-}: Pick<TouchProps, 'label' | 'onPress' | 'disabled'> & { icon: IconName }): ReactNode => (
+}: Pick<TouchProps, 'label' | 'onPress' | 'disabled' | 'repeatable'> & {
+  icon: IconName;
+}): ReactNode => (
   <Touch style={[styles.centred, props.disabled && styles.disabled]} {...props}>
     <Icon name={icon} size={24} />
   </Touch>

@@ -1,12 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, type ButtonProps } from './Button';
+import { Button } from './Button';
 import { useBackButton } from './useBackButton';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { column, radius, space } from './tokens';
-import { useElapsed } from './useElapsed';
 
 interface Props {
   title: string;
@@ -58,11 +57,4 @@ export function Dialog({ title, message, dismiss, children }: Props): ReactNode 
       </View>
     </View>
   );
-}
-
-const doubleTapMs = 400;
-
-/** Wakes a moment after it appears, so that the second half of a double tap confirms nothing. */
-export function ConfirmButton(props: ButtonProps): ReactNode {
-  return <Button disabled={!useElapsed(doubleTapMs)} {...props} />;
 }

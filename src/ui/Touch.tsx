@@ -6,12 +6,15 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { shieldFromSecondTap } from './TapShield';
 import { target } from './tokens';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. */
   label: string;
   onPress(): void;
+  /** For a control that is meant to be tapped several times in a row. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -25,6 +28,7 @@ const styles = StyleSheet.create({
 export const Touch = ({
   label,
   onPress,
+  repeatable,
   style,
   role = 'button',
   ...props
@@ -32,7 +36,10 @@ export const Touch = ({
   <Pressable
     role={role}
     aria-label={label}
-    onPress={() => onPress()}
+    onPress={(event) => {
+      if (!repeatable) shieldFromSecondTap(event);
+      onPress();
+    }}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...props}
   />

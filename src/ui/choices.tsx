@@ -91,9 +91,10 @@ export function Segmented<T extends string>({
 function Tile({
   checked,
   icon,
+  text,
   style,
   ...touch
-}: TouchProps & { checked: boolean; icon?: IconName }): ReactNode {
+}: TouchProps & { checked: boolean; icon?: IconName; text?: string }): ReactNode {
   const { chosen, surface, outline } = usePalette();
   const colour = checked ? 'onChosen' : 'text';
   const colours = {
@@ -104,7 +105,7 @@ function Tile({
     <Touch aria-checked={checked} style={[styles.option, styles.tile, colours, style]} {...touch}>
       {icon && <Icon name={icon} colour={colour} />}
       <Text kind="label" colour={colour} style={styles.text}>
-        {touch.label}
+        {text ?? touch.label}
       </Text>
     </Touch>
   );
@@ -132,14 +133,16 @@ export const Tiles = <T extends string>({
 
 interface CheckProps {
   label: string;
+  /** Shown in place of the label. */
+  text?: string;
   checked: boolean;
   onChange(checked: boolean): void;
 }
 
-export const Check = ({ label, checked, onChange }: CheckProps): ReactNode => (
+export const Check = ({ checked, onChange, ...names }: CheckProps): ReactNode => (
   <Tile
     role="checkbox"
-    label={label}
+    {...names}
     checked={checked}
     icon={checked ? 'ticked' : 'unticked'}
     onPress={() => onChange(!checked)}

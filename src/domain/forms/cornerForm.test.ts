@@ -70,3 +70,11 @@ test('showing a reading in another unit is not a change', () => {
     saysTheSame(filled, { ...filled, pressure: { text: '32', unit: 'bar', shownIn: 'bar' } }),
   ).toBe(false);
 });
+
+test('one tire cannot have been rotated on to two wheels', () => {
+  const rotated = { ...filled, action: 'rotated', rotatedFrom: 'RR' };
+  expect(read(rotated, [corner({ rotatedFrom: 'RR' })]).problems).toEqual({});
+  expect(read(rotated, [corner({ position: 'FR', rotatedFrom: 'RR' })]).problems).toEqual({
+    rotatedFrom: { code: 'sourceTaken' },
+  });
+});

@@ -73,6 +73,13 @@ function readOwnCorner(field: FieldReader, form: CornerForm, key: CornerKey): Co
   };
 }
 
+function requireOwnSource({ position, rotatedFrom }: Corner, recorded: Corner[]): void {
+  const taken = recorded.some(
+    (other) => other.position !== position && other.rotatedFrom === rotatedFrom,
+  );
+  if (rotatedFrom && taken) throw new Refusal('sourceTaken');
+}
+
 /**
  * The corner, followed by each ticked wheel with the same work laid over what it had. A field
  * left blank erases nothing on a ticked wheel.
@@ -84,6 +91,7 @@ export const readCornerForm = (
 ): FormResult<Corner[]> =>
   readForm((field) => {
     const own = readOwnCorner(field, form, key);
+    field('rotatedFrom', () => requireOwnSource(own, recorded), undefined);
     const others = otherPositions(key.position).flatMap((position): Corner[] => {
       const typed = form.others[position];
       if (!typed) return [];

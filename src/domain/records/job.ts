@@ -31,6 +31,8 @@ const frozenSchema = z.object({
   vehicle: vehicleLabelSchema,
   business: businessSchema,
   replacesSheet: orNull(sheetNumber),
+  /** On a correction, the date of the job's first sheet. */
+  firstSignedOn: orNull(calendarDay),
 });
 
 const jobFields = z.object({

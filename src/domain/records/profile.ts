@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { limits } from '../limits';
-import { unitsOf } from '../readings';
+import { quantities, unitsOf, usualUnits } from '../readings';
 import { taxSchema } from './breakdown';
-import { instant, isWholePlace, mediaName, name, orNull, place, text } from './fields';
+import { instant, isWholePlace, mediaName, name, orNull, place, text, type Place } from './fields';
 
 /** What a sheet prints about the business. */
 export const businessSchema = z.object({
@@ -33,3 +33,10 @@ export const profileSchema = z
   })
   .refine(isWholePlace, { path: ['usState'] });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** A new country does not inherit the old one's tax, nor units that were only its usual ones. */
+export function movedTo(profile: Profile, { region, usState }: Place): Partial<Profile> {
+  if (region === profile.region) return { usState };
+  const wereUsual = quantities.every((it) => profile.units[it] === usualUnits[profile.region][it]);
+  return { region, usState, tax: null, units: wereUsual ? usualUnits[region] : profile.units };
+}

@@ -38,6 +38,12 @@ export const corner = (v: Vocabulary) => ({
   clear: 'Clear this wheel',
   clearTitle: 'Clear this wheel?',
   clearMessage: 'Its action, readings and note are removed from this job.',
+  unsavedChanges: 'Unsaved changes',
+  whoseDot: {
+    title: 'Whose DOT code is this?',
+    fitted: `The fitted ${v.tire}’s: keep it`,
+    removed: `The removed ${v.tire}’s: take it off`,
+  },
   overwriteTitle: 'Overwrite what is recorded?',
   overwriteMessage: 'Saving replaces these entries on other wheels.',
   overwrite: 'Overwrite',

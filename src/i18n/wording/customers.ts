@@ -48,5 +48,4 @@ export const vehicle = (v: Vocabulary) => ({
   noReadings: 'No readings yet',
   delete: 'Delete vehicle',
   deleteTitle: 'Delete this vehicle?',
-  deleteMessage: 'Only a vehicle with no jobs can be deleted.',
 });

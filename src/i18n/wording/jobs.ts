@@ -43,6 +43,7 @@ export const job = {
     'This is a correction. Once signed it replaces the earlier sheet, and keeps that sheet’s tread figure ({{place}}).',
   typingNotSaved: 'What you typed is not saved.',
   options: 'Job options',
+  otherVehicle: 'Move to another vehicle',
   delete: 'Delete draft',
   deleteTitle: 'Delete this draft?',
   deleteMessage: 'Its readings, notes and photos go with it. This cannot be undone.',
@@ -86,6 +87,7 @@ export const sign = {
   clear: 'Clear',
   finish: 'Sign and finish',
   notFinished: 'The job was not finished',
+  noBusiness: 'This sheet will name no business. You can add your name in Settings first.',
   unprintable: 'The sheet cannot print these characters, and will show a mark for each:',
 };
 

@@ -19,6 +19,8 @@ export const problem = (v: Vocabulary): Record<Problem['code'], string> => ({
   notAnEmail: 'An email address looks like name@example.com.',
   notAPhone: 'A phone number needs digits.',
   notARegistration: `A ${v.plate} needs at least one letter or digit.`,
+  unknownUnit: 'That unit is not known here. Type the number alone, and choose its unit beside it.',
+  sourceTaken: `Another wheel already has the ${v.tire} from that corner.`,
   chooseAction: 'Choose what was done at this wheel.',
   chooseState: 'Choose the state you work in.',
 
@@ -30,7 +32,7 @@ export const problem = (v: Vocabulary): Record<Problem['code'], string> => ({
   tooManyPhotos: 'A job holds at most {{max}} photos. Remove one to add another.',
   draftTooLarge: 'This job holds over a million characters of text. Shorten what was pasted.',
   alreadyCorrected: 'This sheet already has a correction. Open that one instead.',
-  vehicleHasJobs: 'This vehicle has jobs, so it stays. Deleting the customer removes both.',
+  vehicleExists: `This customer already has a vehicle with that ${v.plate}.`,
   recordGone: 'This record has been deleted or replaced.',
   notAnImage: 'That file is not a picture. Choose a JPEG or PNG.',
   heicImage: 'That is a HEIC picture, which could not be converted. Choose a JPEG or PNG.',

@@ -2,10 +2,10 @@ import type { Vocabulary } from '../vocabulary';
 
 export const settings = {
   onSheets: 'On your sheets',
-  regionHint: 'A job keeps the region and state that it was started in.',
+  regionHint:
+    'A job keeps the region and state that it was started in. A change of country clears your usual tax.',
   money: 'Money',
-  taxHint:
-    'Each new price breakdown starts with this tax, and you can change it on the job. A job with one price shows no tax.',
+  taxHint: 'Each new price breakdown starts with this tax, and you can change it on the job.',
   theme: 'Theme',
   themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   privacy: 'Privacy',

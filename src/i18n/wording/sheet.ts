@@ -6,7 +6,7 @@ export const notice =
 export const sheet = (v: Vocabulary) => ({
   title: `${v.Tire} service job sheet`,
   number: 'Sheet {{number}}',
-  replaces: 'This sheet replaces sheet {{number}}.',
+  replaces: 'This sheet replaces sheet {{number}}. The job was first signed on {{date}}.',
   customer: 'Customer',
   vehicle: 'Vehicle',
   removed: 'Removed',

@@ -25,7 +25,7 @@ export function VehicleScreen({ route }: RouteOf<'Vehicle'>): ReactNode {
     if (
       !(await confirm({
         title: t('vehicle.deleteTitle'),
-        message: t('vehicle.deleteMessage'),
+
         yes: t('vehicle.delete'),
       }))
     )
@@ -34,7 +34,7 @@ export function VehicleScreen({ route }: RouteOf<'Vehicle'>): ReactNode {
     nav.goBack();
   });
   if (!read.data) return <WaitingPage read={read} />;
-  const { vehicle, history } = read.data;
+  const { vehicle, history, used } = read.data;
   return (
     <Page
       title={vehicle.plate}
@@ -46,7 +46,7 @@ export function VehicleScreen({ route }: RouteOf<'Vehicle'>): ReactNode {
             label={t('vehicle.edit')}
             onPress={() => nav.navigate('EditVehicle', { customerId: vehicle.customerId, vehicle })}
           />
-          <IconButton icon="delete" label={t('vehicle.delete')} onPress={remove.run} />
+          {!used && <IconButton icon="delete" label={t('vehicle.delete')} onPress={remove.run} />}
         </>
       }
       footer={

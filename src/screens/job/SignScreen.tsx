@@ -4,6 +4,7 @@ import { fittedTire } from '../../domain/labels';
 import { formatMoney } from '../../domain/money';
 import type { Corner } from '../../domain/records/corner';
 import { joinPresent } from '../../domain/text';
+import { useProfile } from '../../state/context';
 import { useDraftActions } from '../../state/draftActions';
 import { useOpenJob } from '../../state/openJob';
 import { usePreloadedSheetMaker, useUnprintable } from '../../state/sheets';
@@ -52,6 +53,7 @@ export function SignScreen(): ReactNode {
   const t = useWords();
   const { detail, form: values, edit: change } = useOpenJob((job) => job);
   const fields = useFields(readJobForm(values, detail.job.currency).problems);
+  const { name: business } = useProfile();
   const signing = useSigning();
   const unprintable = useUnprintable();
   const draft = useDraftActions();
@@ -78,6 +80,7 @@ export function SignScreen(): ReactNode {
         {unprintable.length > 0 && (
           <Notice text={`${t('sign.unprintable')} ${unprintable.join(' ')}`} />
         )}
+        {!business && <Notice text={t('sign.noBusiness')} />}
         <Summary />
         <Field
           kind="name"

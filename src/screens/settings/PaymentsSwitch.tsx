@@ -1,8 +1,10 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import type { ReactNode } from 'react';
+import { formatTotals } from '../../domain/money';
 import { usePorts, useProfile } from '../../state/context';
 import { useFirstFinishedAfter } from '../../state/jobs';
+import { useTotalOwed } from '../../state/payments';
 import { useProfileActions } from '../../state/profile';
 import { SwitchRow } from '../../ui/rows';
 import { useDialogs } from '../shared/dialogs';
@@ -13,12 +15,21 @@ import { useWords } from '../shared/words';
 export function PaymentsSwitch(): ReactNode {
   const t = useWords();
   const { now } = usePorts();
-  const { choose } = useDialogs();
+  const { choose, confirm } = useDialogs();
   const { update } = useProfileActions();
   const firstJobAt = useFirstFinishedAfter(null);
 
+  const owed = useTotalOwed();
+  const mayStop = async (): Promise<boolean> =>
+    owed.length === 0 ||
+    confirm({
+      title: t('payment.stopTitle'),
+      message: t('payment.stopMessage', { amount: formatTotals(owed) }),
+      yes: t('payment.stop'),
+    });
+
   const change = useAction(async (on: boolean) => {
-    if (!on) return update({ paymentsSince: null });
+    if (!on) return (await mayStop()) && update({ paymentsSince: null });
     const today = startOfDay(now()).toISOString();
     if (!firstJobAt || firstJobAt >= today) return update({ paymentsSince: today });
     const paymentsSince = await choose(

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { movedTo } from '../../domain/records/profile';
 import type { Region } from '../../domain/region';
 import { ruleFor } from '../../domain/thresholds';
 import { taxLabel } from '../../i18n/priceRows';
@@ -36,9 +37,9 @@ export function SettingsScreen(): ReactNode {
   );
 
   async function changeRegion(region: Region): Promise<void> {
-    if (region === 'UK') return update.run({ region, usState: null });
+    if (region === 'UK') return update.run(movedTo(profile, { region, usState: null }));
     const usState = await pickState(profile.usState);
-    if (usState) update.run({ region, usState });
+    if (usState) update.run(movedTo(profile, { region, usState }));
   }
 
   return (

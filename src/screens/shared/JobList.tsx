@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { formatDate } from '../../domain/dates';
+import { formatSheetNumber } from '../../domain/labels';
 import { formatMoney } from '../../domain/money';
 import type { Words } from '../../i18n/words';
 import { useProfile } from '../../state/context';
@@ -20,6 +21,11 @@ function statusOf(t: Words, job: JobRow, withPayments: boolean): TagProps {
   if (job.owed)
     return {
       text: t('payment.owed', { amount: formatMoney(job.owed, job.currency) }),
+      tone: 'danger',
+    };
+  if (withPayments && job.paid > job.price)
+    return {
+      text: t('payment.overpaid', { amount: formatMoney(job.paid - job.price, job.currency) }),
       tone: 'danger',
     };
   return {
@@ -43,8 +49,11 @@ const JobLine = memo(function JobLine({ job }: { job: JobRow }): ReactNode {
       >
         <Stack fill gap="s">
           <Row>
-            <Text kind="strong" numberOfLines={1} style={{ flex: 1 }}>
+            <Text kind="strong" numberOfLines={1} style={{ flexShrink: 1 }}>
               {job.customerName}
+            </Text>
+            <Text kind="small" colour="muted" style={{ flexGrow: 1, flexShrink: 0 }}>
+              {job.sheetNumber && formatSheetNumber(job.sheetNumber)}
             </Text>
             <Text
               kind="heading"

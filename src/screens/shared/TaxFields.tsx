@@ -20,9 +20,11 @@ export function TaxFields({ form }: { form: FormPart<TaxForm> }): ReactNode {
             kind="number"
             label={t('price.taxRate')}
             after={
-              <Text kind="heading" colour="muted">
-                %
-              </Text>
+              !form.values.rate.includes('%') && (
+                <Text kind="heading" colour="muted">
+                  %
+                </Text>
+              )
             }
             {...textField(form, 'rate', 'taxRate')}
           />

@@ -1,5 +1,5 @@
-import type { ButtonKind } from '../../ui/Button';
-import { ConfirmButton, Dialog } from '../../ui/Dialog';
+import { Button, type ButtonKind } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
 import type { IconName } from '../../ui/Icon';
 import { RowCard } from '../../ui/layout';
 import { useOverlay } from '../../ui/overlays';
@@ -38,7 +38,7 @@ export function useDialogs(): Dialogs {
     confirm: ({ yes, kind = 'danger', ...question }) =>
       show<true>((close) => (
         <Dialog {...question} dismiss={{ label: cancel, onPress: () => close(null) }}>
-          <ConfirmButton label={yes} kind={kind} onPress={() => close(true)} />
+          <Button label={yes} kind={kind} onPress={() => close(true)} />
         </Dialog>
       )).then(Boolean),
 

@@ -44,7 +44,7 @@ export function useForm<Values, Result, Saved>({
   save,
   leave,
   failureTitle,
-}: Options<Values, Result, Saved>): FormPart<Values> & { submit: Action<[]> } {
+}: Options<Values, Result, Saved>): FormPart<Values> & { result: Result; submit: Action<[]> } {
   const t = useWords();
   const nav = useNav();
   const [opened] = useState(initial);
@@ -67,6 +67,7 @@ export function useForm<Values, Result, Saved>({
     values,
     change: (changes) => setValues((old) => ({ ...old, ...changes })),
     fields,
+    result: value,
     submit,
   };
 }

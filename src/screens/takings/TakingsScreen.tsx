@@ -40,10 +40,16 @@ export function TakingsScreen(): ReactNode {
             style={{ flex: 1 }}
           >{`${formatDate(start, region, 'short')} – ${formatDate(end, region, 'medium')}`}</Text>
           {kind === 'month' && (
-            <IconButton icon="earlier" label={t('takings.earlierMonth')} onPress={() => step(1)} />
+            <IconButton
+              repeatable
+              icon="earlier"
+              label={t('takings.earlierMonth')}
+              onPress={() => step(1)}
+            />
           )}
           {kind === 'month' && (
             <IconButton
+              repeatable
               icon="later"
               label={t('takings.laterMonth')}
               disabled={monthsBack === 0}

@@ -6,6 +6,7 @@ import type { TakingsSummary } from '../../state/takings';
 import { Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
 import { useRegion, useWords } from '../shared/words';
 import { DayBars } from './DayBars';
 
@@ -16,11 +17,11 @@ export function TakingsTotals({
 }): ReactNode {
   const t = useWords();
   const nothing: Takings = { currency: currencyOf[useRegion()], total: 0, jobs: 0, days: [] };
-  return (takings.length > 0 ? takings : [nothing]).map((own) => {
+  return (takings.length > 0 ? takings : [nothing]).map((own, index) => {
     const { currency, total, jobs } = own;
     const unpaid = owed.find((debt) => debt.currency === currency);
     return (
-      <Stack key={currency} gap="m">
+      <Stack key={currency} gap="m" style={index > 0 && { marginTop: space.xl }}>
         <Stack>
           <Text kind="hero" role="heading" aria-level={2}>
             {formatMoney(total, currency)}

@@ -10,7 +10,10 @@ export function title(pen: Pen, { sheetNumber, frozen, region }: FinishedJob): B
   const { t } = pen;
   const replaces =
     frozen.replacesSheet &&
-    t('sheet.replaces', { number: formatSheetNumber(frozen.replacesSheet) });
+    t('sheet.replaces', {
+      number: formatSheetNumber(frozen.replacesSheet),
+      date: formatDate(frozen.firstSignedOn ?? frozen.localDate, region, 'long'),
+    });
   return [
     columns(
       [0, text(pen, t('sheet.title'), type.title)],

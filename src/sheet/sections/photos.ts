@@ -30,8 +30,7 @@ export function photos(pen: Pen, all: Photo[], media: SheetMedia, pageHeight: nu
       draw: (x, y) =>
         pair.forEach(({ path }, index) => {
           const left = x + index * (width + between);
-          pen.doc.rect(left, y, width, height).fill(ink.wash);
-          picture(pen, media, path, { width, height, centred: true }).draw(left, y);
+          picture(pen, media, path, { width, height }).draw(left, y);
         }),
     };
   }

@@ -48,6 +48,8 @@ export function totals(
   { breakdown, price, currency }: FinishedJob,
   width: number,
 ): Block[] {
+  // "Total 0.00" on a job that was given no price would say that nothing is due.
+  if (price === 0 && !breakdown) return [];
   const row = (label: string, amount: number, style: TextStyle, inset: number): Block =>
     columns(
       [inset, text(pen, label, style, width - numberWidth)],

@@ -1,15 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { lacksTorque } from '../../../domain/finishRules';
 import type { Problems } from '../../../domain/form';
-import {
-  cornerFormOf,
-  overwrittenFields,
-  readCornerForm,
-  saysTheSame,
-} from '../../../domain/forms/cornerForm';
+import { cornerFormOf, readCornerForm, saysTheSame } from '../../../domain/forms/cornerForm';
 import { cornerAt, type Corner } from '../../../domain/records/corner';
 import type { CornerForm } from '../../../domain/records/draftForm';
-import type { Words } from '../../../i18n/words';
 import { useProfile } from '../../../state/context';
 import { useReturnHere } from '../../../state/draftActions';
 import { useOpenJob } from '../../../state/openJob';
@@ -25,15 +19,7 @@ import { useFields } from '../../shared/useFields';
 import { useWords } from '../../shared/words';
 import { SaveFailure } from '../SaveFailure';
 import { CornerFields } from './CornerFields';
-
-/** One line for each ticked wheel that would lose something. */
-const losses = (t: Words, recorded: Corner[], ticked: Corner[]): string[] =>
-  ticked.flatMap((corner) => {
-    const lost = overwrittenFields(cornerAt(recorded, corner.position), corner).map((field) =>
-      t(`corner.field.${field}`),
-    );
-    return lost.length > 0 ? [`${t(`corner.label.${corner.position}`)}: ${lost.join(', ')}`] : [];
-  });
+import { useSaveQuestions } from './useSaveQuestions';
 
 export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
   const { position, fault } = route.params;
@@ -41,6 +27,7 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
   const nav = useNav();
   const goBack = useGoBack();
   const { confirm } = useDialogs();
+  const ask = useSaveQuestions();
   const { detail, form: jobForm, editCorner, saveCorners } = useOpenJob((open) => open);
   const recorded = cornerAt(detail.corners, position);
   const asRecorded = cornerFormOf(recorded, useProfile().units);
@@ -74,13 +61,8 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
   const save = useAction(async () => {
     if (problems.action) scroller.current?.scrollTo({ y: 0 });
     if (!fields.check()) return;
-    const lost = losses(t, detail.corners, corners.slice(1));
-    const message = [t('corner.overwriteMessage'), ...lost].join('\n');
-    if (
-      lost.length === 0 ||
-      (await confirm({ title: t('corner.overwriteTitle'), message, yes: t('corner.overwrite') }))
-    )
-      await store(corners);
+    const agreed = await ask(corners);
+    if (agreed) await store(agreed);
   }, t('common.notSaved'));
 
   const clear = useAction(async () => {
@@ -110,7 +92,7 @@ export function CornerScreen({ route }: RouteOf<'Corner'>): ReactNode {
       footer={
         <>
           <SaveFailure />
-          <Alert message={fields.error('action')} />
+          <Alert message={fields.error('action') ?? fields.error('rotatedFrom')} />
           <Row wrap>
             {leftUnsaved && <Button label={t('common.discard')} onPress={discard} />}
             <Button

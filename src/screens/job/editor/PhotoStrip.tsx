@@ -5,7 +5,7 @@ import type { Photo, Stage } from '../../../domain/records/photo';
 import { useDraftActions } from '../../../state/draftActions';
 import { useOpenJob } from '../../../state/openJob';
 import { Button } from '../../../ui/Button';
-import { ConfirmButton, Dialog } from '../../../ui/Dialog';
+import { Dialog } from '../../../ui/Dialog';
 import { Row, Stack } from '../../../ui/layout';
 import { useOverlay } from '../../../ui/overlays';
 import { Text } from '../../../ui/Text';
@@ -42,7 +42,7 @@ export const PhotoStrip = memo(function PhotoStrip({ stage }: { stage: Stage }):
         <View style={{ aspectRatio: 4 / 3 }}>
           <StoredPicture name={photo.path} fit="contain" />
         </View>
-        <ConfirmButton
+        <Button
           kind="danger"
           icon="delete"
           label={t('photos.remove')}

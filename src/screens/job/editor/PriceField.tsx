@@ -3,7 +3,7 @@ import { blankLine, isBlankLine, taxFormOf } from '../../../domain/forms/breakdo
 import type { JobFields } from '../../../domain/forms/jobForm';
 import { formatMoney } from '../../../domain/money';
 import type { JobForm } from '../../../domain/records/draftForm';
-import type { Currency } from '../../../domain/region';
+import { currencyOf, type Currency } from '../../../domain/region';
 import { useProfile } from '../../../state/context';
 import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/layout';
@@ -23,18 +23,24 @@ interface Props {
 export function PriceField({ form, read: { breakdown, price }, currency }: Props): ReactNode {
   const t = useWords();
   const nav = useNav();
-  const { tax } = useProfile();
+  const { tax, region } = useProfile();
   const typed = form.values.breakdown;
+  const hasLines = !!typed && !typed.lines.every(isBlankLine);
 
   function openBreakdown(): void {
-    if (!typed)
-      form.change({
-        breakdown: { lines: [blankLine], tax: taxFormOf(tax, t('price.usualTaxName')) },
-      });
+    const unitPrice = form.values.price.trim();
+    const first = unitPrice
+      ? { ...blankLine, description: t('price.firstLine'), unitPrice }
+      : blankLine;
+    const usualTax = taxFormOf(
+      currencyOf[region] === currency ? tax : null,
+      t('price.usualTaxName'),
+    );
+    if (!hasLines) form.change({ breakdown: { lines: [first], tax: typed?.tax ?? usualTax } });
     nav.navigate('Breakdown', {});
   }
 
-  if (!typed || typed.lines.every(isBlankLine)) {
+  if (!hasLines) {
     const button = <Button icon="lines" label={t('price.breakdown')} onPress={openBreakdown} />;
     return (
       <MoneyField

@@ -23,6 +23,7 @@ export function DayStepper({ label, day, latest, onChange }: Props): ReactNode {
     const next = reached > latest ? latest : reached;
     return (
       <IconButton
+        repeatable
         icon={name}
         label={t(`payment.step.${name}`)}
         disabled={next === day}

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { localDay } from '../../../domain/dates';
 import { readPayment, type PaymentForm } from '../../../domain/forms/paymentForm';
-import { moneyDigits } from '../../../domain/money';
+import { formatMoney, moneyDigits } from '../../../domain/money';
 import { balanceOf, paymentMethods, type Payment } from '../../../domain/records/payment';
 import { balanceText } from '../../../i18n/balance';
 import { usePorts, useProfile } from '../../../state/context';
 import { usePaymentActions, usePayments } from '../../../state/payments';
 import { Tiles } from '../../../ui/choices';
+import { Notice } from '../../../ui/Notice';
 import { MoneyField } from '../../shared/MoneyField';
 import { FormPage } from '../../shared/Page';
 import { textField, useForm } from '../../shared/useForm';
@@ -34,6 +35,7 @@ function Payments({ payments }: { payments: Payment[] }): ReactNode {
     read: (field, values) => readPayment(field, values, job.currency),
     save: (payment) => actions.add({ id, jobId: job.id, ...payment }),
   });
+  const excess = form.result.amount - Math.max(balance, 0);
   return (
     <FormPage
       title={t('payment.title')}
@@ -46,6 +48,9 @@ function Payments({ payments }: { payments: Payment[] }): ReactNode {
         currency={job.currency}
         {...textField(form, 'amount')}
       />
+      {excess > 0 && (
+        <Notice text={t('payment.tooMuch', { amount: formatMoney(excess, job.currency) })} />
+      )}
       <Tiles
         label={t('payment.methodLabel')}
         options={paymentMethods.map((value) => ({ value, label: t(`payment.method.${value}`) }))}

@@ -61,7 +61,8 @@ export function LineCard({ index, form, currency, taxed, onRemove }: Props): Rea
         <Stack>
           {taxed && (
             <Check
-              label={t('price.taxExempt')}
+              text={t('price.taxExempt')}
+              label={named(t('price.taxExempt')).label}
               checked={form.values.taxExempt}
               onChange={(taxExempt) => form.change({ taxExempt })}
             />

@@ -16,6 +16,7 @@ const phone = rootAt('phone');
 
 function start(): void {
   const ports = browserPorts();
+  const { bookState } = sessionFor(ports, thresholdRules);
   addEventListener('error', ({ error }) => void ports.analytics.captureException(error));
   addEventListener(
     'unhandledrejection',
@@ -25,14 +26,17 @@ function start(): void {
 
   async function replaceWithSample(size: SampleSize): Promise<void> {
     phone.render(<p>Loading sample data…</p>);
-    const book = present(sessionFor(ports, thresholdRules).bookState.getState().book, 'open book');
+    const book = present(bookState.getState().book, 'open book');
     await loadSample(book, { ...size, ...(await samplePictures(paintJpeg, size.region)) });
     location.reload();
   }
   const showFailure = (error: unknown): void => phone.render(<p>{String(error)}</p>);
-  rootAt('panel').render(
-    <Panel onSample={(size) => void replaceWithSample(size).catch(showFailure)} />,
-  );
+  const stopWaiting = bookState.subscribe(() => {
+    stopWaiting();
+    rootAt('panel').render(
+      <Panel onSample={(size) => void replaceWithSample(size).catch(showFailure)} />,
+    );
+  });
 }
 
 // Only one tab can hold the database. This one waits its turn, and keeps the lock until it closes.

@@ -51,7 +51,9 @@ export const vehicleFormOf = (vehicle?: Partial<VehicleDetails>): VehicleForm =>
 
 function readPlate(typed: string): string {
   const plate = required(readLine(typed.toUpperCase(), limits.registration));
-  if (!normalizeRegistration(plate)) throw new Refusal('notARegistration');
+  // Normalizing spells out a symbol such as ™, so the result has to fit too.
+  if (!readLine(normalizeRegistration(plate), limits.registration))
+    throw new Refusal('notARegistration');
   return plate;
 }
 

@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { thresholdRules } from '../src/i18n/thresholdRules';
-import { present } from '../src/state/context';
+import { bookOf } from '../src/state/context';
 import { sessionFor } from '../src/state/session';
 import { browserPorts } from './browser/ports';
 import { paintJpeg } from './browser/paintJpeg';
@@ -16,7 +16,7 @@ const phone = rootAt('phone');
 
 function start(): void {
   const ports = browserPorts();
-  const { bookState } = sessionFor(ports, thresholdRules);
+  const session = sessionFor(ports, thresholdRules);
   addEventListener('error', ({ error }) => void ports.analytics.captureException(error));
   addEventListener(
     'unhandledrejection',
@@ -26,12 +26,12 @@ function start(): void {
 
   async function replaceWithSample(size: SampleSize): Promise<void> {
     phone.render(<p>Loading sample data…</p>);
-    const book = present(bookState.getState().book, 'open book');
+    const book = bookOf(session);
     await loadSample(book, { ...size, ...(await samplePictures(paintJpeg, size.region)) });
     location.reload();
   }
   const showFailure = (error: unknown): void => phone.render(<p>{String(error)}</p>);
-  const stopWaiting = bookState.subscribe(() => {
+  const stopWaiting = session.bookState.subscribe(() => {
     stopWaiting();
     rootAt('panel').render(
       <Panel onSample={(size) => void replaceWithSample(size).catch(showFailure)} />,

@@ -29,3 +29,9 @@ export function readDecimal(typed: string, maxPlaces: number): Decimal | null {
 
 export const groupThousands = (value: Decimal): string =>
   value.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
+export function atMost(value: Decimal | null, max: number): Decimal | null {
+  if (Number(value) > max)
+    throw new Refusal('outOfRange', { min: 0, max: groupThousands(String(max)) });
+  return value;
+}

@@ -5,7 +5,7 @@ import type { FilePath } from '../ports';
 import type { Book } from '../storage/book';
 import { findProfile } from '../storage/profile';
 import { deleteAllData } from '../storage/replaceBook';
-import { present, useDevice, useSession } from './context';
+import { bookOf, useDevice, useSession } from './context';
 import { useFirstFinishedAfter } from './jobs';
 import { emptyCache, reportTo, type Session } from './session';
 
@@ -58,7 +58,6 @@ interface BackupActions {
 export function useBackupActions(): BackupActions {
   const session = useSession();
   const { ports, rules, bookState, device, entitlement } = session;
-  const openBook = (): Book => present(bookState.getState().book, 'open book');
   return {
     async create(watcher) {
       const options = {
@@ -66,7 +65,7 @@ export function useBackupActions(): BackupActions {
         rulesVersion: rules[0]?.version ?? '',
         adFree: !!entitlement.getState().adFree,
       };
-      const backup = await createBackup(openBook(), options).catch(nullIfCancelled);
+      const backup = await createBackup(bookOf(session), options).catch(nullIfCancelled);
       if (backup) ports.analytics.capture('backup_created');
       return backup;
     },
@@ -96,8 +95,8 @@ export function useBackupActions(): BackupActions {
       }
     },
     async deleteAll() {
-      await deleteAllData(openBook());
-      await startAfresh(session, openBook(), null);
+      await deleteAllData(bookOf(session));
+      await startAfresh(session, bookOf(session), null);
     },
   };
 }

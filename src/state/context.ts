@@ -20,6 +20,10 @@ export const usePorts = (): Ports => useSession().ports;
 export const useBookState = <T>(select: (state: BookState) => T): T =>
   useStore(useSession().bookState, select);
 
+/** The open book at this moment, for code that runs outside a render. */
+export const bookOf = ({ bookState }: Session): Book =>
+  present(bookState.getState().book, 'open book');
+
 export const useBook = (): Book =>
   present(
     useBookState(({ book }) => book),

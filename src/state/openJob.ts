@@ -8,7 +8,7 @@ import type { JobDetail } from '../domain/records/job';
 import { takeTurns, type InTurn } from '../domain/turns';
 import { saveCorners, saveDraftForm } from '../storage/drafts';
 import { getJobDetail } from '../storage/jobs';
-import { present } from './context';
+import { bookOf, present } from './context';
 import type { Session } from './session';
 import { writesOf } from './writes';
 
@@ -38,7 +38,7 @@ function withCorner(form: JobForm, position: Position, corner: CornerForm | null
 
 export function createOpenJob(session: Session, detail: JobDetail): StoreApi<OpenJob> {
   const { job } = detail;
-  const { db } = present(session.bookState.getState().book, 'open book');
+  const { db } = bookOf(session);
   const { write } = writesOf(session);
   const inTurn = takeTurns();
   let stored = jobFormOf(job);

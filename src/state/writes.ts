@@ -1,5 +1,5 @@
 import type { Book } from '../storage/book';
-import { present, useSession } from './context';
+import { bookOf, useSession } from './context';
 import { liveKey } from './reads';
 import { tidyMedia, type Session } from './session';
 
@@ -13,10 +13,14 @@ export interface Writes {
 }
 
 export function writesOf(session: Session): Writes {
-  const book = (): Book => present(session.bookState.getState().book, 'open book');
   const write: Write = (work) =>
-    work(book()).finally(() => void session.queries.invalidateQueries({ queryKey: [liveKey] }));
-  return { write, writeAndTidy: (work) => write(work).finally(() => tidyMedia(session, book())) };
+    work(bookOf(session)).finally(
+      () => void session.queries.invalidateQueries({ queryKey: [liveKey] }),
+    );
+  return {
+    write,
+    writeAndTidy: (work) => write(work).finally(() => tidyMedia(session, bookOf(session))),
+  };
 }
 
 export const useWrites = (): Writes => writesOf(useSession());

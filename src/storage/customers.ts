@@ -44,11 +44,7 @@ export async function customerStake(db: Db, id: string): Promise<CustomerStake> 
     .executeTakeFirstOrThrow();
   const takings = await jobs
     .where(isCounted)
-    .select(({ fn }) => [
-      'currency',
-      fn.sum<number>('price').as('amount'),
-      fn.countAll<number>().as('jobs'),
-    ])
+    .select(({ fn }) => ['currency', fn.sum<number>('price').as('amount')])
     .groupBy('currency')
     .execute();
   return { signedJobs, drafts: all - signedJobs, takings };

@@ -25,18 +25,13 @@ export async function refreshOwing(db: Db, jobIds?: string[]): Promise<void> {
 export interface Total {
   currency: Currency;
   amount: number;
-  jobs: number;
 }
 
 /** What is owed in each currency: in all, or on the jobs of one period. */
 export function totalOwed(db: Db, period?: Period): Promise<Total[]> {
   const totals = db
     .selectFrom('owing')
-    .select(({ fn }) => [
-      'currency',
-      fn.sum<number>('amount').as('amount'),
-      fn.countAll<number>().as('jobs'),
-    ])
+    .select(({ fn }) => ['currency', fn.sum<number>('amount').as('amount')])
     .groupBy('currency');
   if (!period) return totals.execute();
   const jobs = db

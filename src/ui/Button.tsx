@@ -15,7 +15,7 @@ const looks = {
 
 export type ButtonKind = keyof typeof looks;
 
-interface ButtonProps extends Pick<TouchProps, 'label' | 'onPress' | 'disabled'> {
+interface ButtonProps extends Pick<TouchProps, 'label' | 'onPress'> {
   /** Shown in place of the label, where its surroundings already say the rest. */
   text?: string;
   kind?: ButtonKind;
@@ -48,7 +48,7 @@ export function Button({
   grow,
   label,
   text = label,
-  ...touch
+  onPress,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const { fill, edge, ink } = looks[kind];
@@ -59,7 +59,7 @@ export function Button({
   return (
     <Touch
       label={label}
-      {...touch}
+      onPress={onPress}
       aria-busy={busy}
       style={[
         styles.centred,

@@ -1,5 +1,5 @@
 import { totalsOf } from '../breakdown';
-import { groupThousands, readDecimal, type Decimal } from '../decimal';
+import { atMost, readDecimal, type Decimal } from '../decimal';
 import type { FieldReader } from '../form';
 import { limits } from '../limits';
 import { moneyDigits, readMoney, withinPriceLimit } from '../money';
@@ -25,12 +25,6 @@ export const breakdownFormOf = ({ lines, tax }: Breakdown): BreakdownForm => ({
   lines: lines.map((line) => ({ ...line, unitPrice: moneyDigits(line.unitPrice) })),
   tax: taxFormOf(tax),
 });
-
-function atMost(value: Decimal | null, max: number): Decimal | null {
-  if (Number(value) > max)
-    throw new Refusal('outOfRange', { min: 0, max: groupThousands(String(max)) });
-  return value;
-}
 
 function readQuantity(typed: string): Decimal {
   const quantity = required(

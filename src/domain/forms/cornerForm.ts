@@ -1,8 +1,9 @@
 import { otherPositions, type Position } from '../corners';
 import { readForm, type FieldReader, type FormResult } from '../form';
+import { readingText } from '../labels';
 import { limits } from '../limits';
 import { readingField, type ReadingField } from '../readingField';
-import { formatReading, readValue, type Quantity, type Units } from '../readings';
+import { readValue, type Units } from '../readings';
 import { cornerAt, readingOf, type Corner } from '../records/corner';
 import type { CornerForm, OtherWheelForm } from '../records/draftForm';
 import { Refusal } from '../refusal';
@@ -129,18 +130,11 @@ export const readCornerForm = (
     return [own, ...others];
   });
 
-const shown =
-  (quantity: Quantity) =>
-  (corner: Corner): string | null => {
-    const reading = readingOf(corner, quantity);
-    return reading && formatReading(reading);
-  };
-
 const sharedFields = {
   action: (corner: Corner): string => corner.action,
-  tread: shown('tread'),
-  pressure: shown('pressure'),
-  torque: shown('torque'),
+  tread: (corner: Corner): string | null => readingText(corner, 'tread'),
+  pressure: (corner: Corner): string | null => readingText(corner, 'pressure'),
+  torque: (corner: Corner): string | null => readingText(corner, 'torque'),
   dotCode: (corner: Corner): string | null => corner.dotCode,
   fittedMake: (corner: Corner): string | null => corner.fittedMake,
   fittedSize: (corner: Corner): string | null => corner.fittedSize,

@@ -1,12 +1,11 @@
 import { totalsOf } from '../breakdown';
-import { groupThousands, readDecimal } from '../decimal';
+import { atMost, readDecimal } from '../decimal';
 import { firstProblem, readForm, type FormResult } from '../form';
 import { formatOdometer } from '../labels';
 import { limits } from '../limits';
 import { moneyDigits, readMoney } from '../money';
 import type { JobForm } from '../records/draftForm';
 import type { Job } from '../records/job';
-import { Refusal } from '../refusal';
 import type { Currency } from '../region';
 import { readLine, readLines } from '../text';
 import { breakdownFormOf, readBreakdown } from './breakdownForm';
@@ -28,11 +27,8 @@ export const jobFormOf = (job: Job): JobForm =>
 /** In miles, unless the text says kilometres. */
 function readOdometer(typed: string): Job['odometer'] {
   const text = typed.trim();
-  const digits = readDecimal(text.replace(/(kms?|mi|miles?)$/i, ''), 0);
+  const digits = atMost(readDecimal(text.replace(/(kms?|mi|miles?)$/i, ''), 0), limits.odometer);
   if (digits === null) return null;
-  if (Number(digits) > limits.odometer) {
-    throw new Refusal('outOfRange', { min: 0, max: groupThousands(String(limits.odometer)) });
-  }
   return { value: Number(digits), unit: /kms?$/i.test(text) ? 'km' : 'mi' };
 }
 

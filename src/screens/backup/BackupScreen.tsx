@@ -13,7 +13,7 @@ import { SectionPage } from '../shared/Page';
 import { useAction } from '../shared/useAction';
 import { useRegion, useWords } from '../shared/words';
 import { useLongWork } from './useLongWork';
-import { useRestore } from './useRestore';
+import { RestoreRow } from './RestoreRow';
 
 export function BackupScreen(): ReactNode {
   const t = useWords();
@@ -21,7 +21,6 @@ export function BackupScreen(): ReactNode {
   const { tell, confirm } = useDialogs();
   const backups = useBackupActions();
   const longWork = useLongWork();
-  const restore = useRestore();
   const due = useBackupIsDue();
   const lastBackupAt = useDevice((device) => device.lastBackupAt);
 
@@ -68,12 +67,7 @@ export function BackupScreen(): ReactNode {
           <Text colour="muted">{t('backup.why')}</Text>
         </Card>
         <RowCard>
-          <LinkRow
-            icon="restore"
-            title={t('restore.action')}
-            detail={t('restore.hint')}
-            onPress={restore.run}
-          />
+          <RestoreRow detail={t('restore.hint')} />
           <LinkRow
             icon="delete"
             title={t('backup.deleteAll')}

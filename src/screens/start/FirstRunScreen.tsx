@@ -9,12 +9,11 @@ import { Alert } from '../../ui/Alert';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { RowCard, Section, Stack } from '../../ui/layout';
-import { LinkRow } from '../../ui/rows';
 import { Body, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { Asphalt } from '../../ui/theme';
 import { column, space } from '../../ui/tokens';
-import { useRestore } from '../backup/useRestore';
+import { RestoreRow } from '../backup/RestoreRow';
 import { AnalyticsSwitch } from '../settings/AnalyticsSwitch';
 import { RegionChoice, StateChoice, UnitChoices } from '../shared/PlaceFields';
 import { TreadMark } from '../shared/TreadMark';
@@ -39,7 +38,6 @@ function Questions({ onRegion }: { onRegion(region: Region): void }): ReactNode 
     async () => fields.check() && profile.create(value),
     t('common.notSaved'),
   );
-  const restore = useRestore();
 
   function chooseRegion(chosen: Region): void {
     onRegion(chosen);
@@ -79,12 +77,7 @@ function Questions({ onRegion }: { onRegion(region: Region): void }): ReactNode 
           <UnitChoices value={units} onChange={setUnits} />
         </Section>
         <RowCard>
-          <LinkRow
-            icon="restore"
-            title={t('restore.action')}
-            detail={t('firstRun.restoreHint')}
-            onPress={restore.run}
-          />
+          <RestoreRow detail={t('firstRun.restoreHint')} />
           <AnalyticsSwitch />
         </RowCard>
       </Body>

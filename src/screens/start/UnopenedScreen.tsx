@@ -6,9 +6,8 @@ import { openSessionBook } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/layout';
 import { EmptyState, Notice } from '../../ui/Notice';
-import { LinkRow } from '../../ui/rows';
 import { Body, Screen } from '../../ui/Screen';
-import { useRestore } from '../backup/useRestore';
+import { RestoreRow } from '../backup/RestoreRow';
 import { useAction } from '../shared/useAction';
 import { useWords } from '../shared/words';
 
@@ -18,7 +17,6 @@ export function UnopenedScreen(): ReactNode {
   const session = useSession();
   const error = useBookState((state) => state.error);
   const retry = useAction(() => openSessionBook(session));
-  const restore = useRestore();
   return (
     <Screen
       title={t('appName')}
@@ -30,12 +28,7 @@ export function UnopenedScreen(): ReactNode {
         <EmptyState icon="alert" title={t('unopened.title')} text={t('unopened.kept')} />
         <Notice text={error instanceof Refusal ? problemText(t, error.problem) : String(error)} />
         <RowCard>
-          <LinkRow
-            icon="restore"
-            title={t('restore.action')}
-            detail={t('unopened.restoreHint')}
-            onPress={restore.run}
-          />
+          <RestoreRow detail={t('unopened.restoreHint')} />
         </RowCard>
       </Body>
     </Screen>

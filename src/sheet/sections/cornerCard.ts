@@ -1,6 +1,6 @@
 import type { Position } from '../../domain/corners';
-import { fittedTire } from '../../domain/labels';
-import { formatReading, type Quantity } from '../../domain/readings';
+import { fittedTire, readingText } from '../../domain/labels';
+import { formatReading } from '../../domain/readings';
 import { readingOf, type Corner } from '../../domain/records/corner';
 import type { ThresholdRule } from '../../domain/records/thresholdRule';
 import { briefComparison } from '../../i18n/comparison';
@@ -28,10 +28,6 @@ function details(pen: Pen, corner: Corner, threshold: ThresholdRule, width: numb
         ]
       : [];
   const onCard = (words: string): string => (fitsOnCard(words) ? words : t('sheet.seeNotes'));
-  const shown = (quantity: Quantity): string | null => {
-    const reading = readingOf(corner, quantity);
-    return reading && formatReading(reading);
-  };
   const tread = readingOf(corner, 'tread');
   const comparison = text(pen, tread && briefComparison(t, tread, threshold), type.small, width);
   const removed = tread
@@ -52,14 +48,14 @@ function details(pen: Pen, corner: Corner, threshold: ThresholdRule, width: numb
             t('sheet.movedFrom'),
             corner.rotatedFrom && t(`corner.label.${corner.rotatedFrom}`),
           ),
-          ...row(t('corner.field.tread'), shown('tread') ?? t('sheet.notMeasured')),
+          ...row(t('corner.field.tread'), readingText(corner, 'tread') ?? t('sheet.notMeasured')),
           ...comparison,
           ...row(t('sheet.ownDot'), corner.dotCode),
         ];
   return [
     ...tire,
-    ...row(t('corner.pressureSet'), shown('pressure')),
-    ...row(t('corner.torqueUsed'), shown('torque')),
+    ...row(t('corner.pressureSet'), readingText(corner, 'pressure')),
+    ...row(t('corner.torqueUsed'), readingText(corner, 'torque')),
     ...text(pen, onCard(corner.note ?? ''), type.prose, width),
   ];
 }

@@ -1,13 +1,15 @@
+import type { ReactNode } from 'react';
 import { useBackupActions } from '../../state/backups';
 import { usePorts } from '../../state/context';
 import { useOverlay } from '../../ui/overlays';
+import { LinkRow } from '../../ui/rows';
 import { useDialogs } from '../shared/dialogs';
-import { useAction, type Action } from '../shared/useAction';
+import { useAction } from '../shared/useAction';
 import { useWords } from '../shared/words';
 import { RestoreDialog } from './RestoreDialog';
 import { useLongWork } from './useLongWork';
 
-export function useRestore(): Action<[]> {
+export function RestoreRow({ detail }: { detail: string }): ReactNode {
   const t = useWords();
   const { documents } = usePorts();
   const backups = useBackupActions();
@@ -15,7 +17,7 @@ export function useRestore(): Action<[]> {
   const show = useOverlay();
   const { tell } = useDialogs();
 
-  return useAction(async () => {
+  const restore = useAction(async () => {
     const restored = await longWork(t('restore.checking'), async (watcher, commit) => {
       // Inside the dialog, because taking a copy of a large file from a drive is itself slow.
       const path = await documents.pick();
@@ -33,4 +35,8 @@ export function useRestore(): Action<[]> {
     });
     if (restored) void tell({ title: t('restore.done'), message: t('restore.doneMessage') });
   }, t('restore.failed'));
+
+  return (
+    <LinkRow icon="restore" title={t('restore.action')} detail={detail} onPress={restore.run} />
+  );
 }

@@ -1,9 +1,10 @@
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Position } from '../domain/corners';
 import { jobFormOf } from '../domain/forms/jobForm';
 import type { Corner } from '../domain/records/corner';
-import type { CornerForm, JobForm } from '../domain/records/draftForm';
+import type { CornerForm, JobForm, JobText } from '../domain/records/draftForm';
 import type { JobDetail } from '../domain/records/job';
 import { takeTurns, type InTurn } from '../domain/turns';
 import { saveCorners, saveDraftForm } from '../storage/drafts';
@@ -95,3 +96,7 @@ export const OpenJobContext = createContext<StoreApi<OpenJob> | null>(null);
 
 export const useOpenJob = <T>(select: (job: OpenJob) => T): T =>
   useStore(present(use(OpenJobContext), 'open job'), select);
+
+/** The form without its corner sheets, so that typing in one does not redraw the editor under it. */
+export const useJobText = (): JobText =>
+  useOpenJob(useShallow(({ form: { corners, ...text } }) => text));

@@ -4,7 +4,7 @@ import { firstProblem, readForm, type FormResult } from '../form';
 import { formatOdometer } from '../labels';
 import { limits } from '../limits';
 import { moneyDigits, readMoney } from '../money';
-import type { JobForm } from '../records/draftForm';
+import type { JobForm, JobText } from '../records/draftForm';
 import type { Job } from '../records/job';
 import type { Currency } from '../region';
 import { readLine, readLines } from '../text';
@@ -34,7 +34,7 @@ function readOdometer(typed: string): Job['odometer'] {
 
 /** The lines' total once there is a line, and else the one price. A bad line leaves no price. */
 export function readPricing(
-  { breakdown: lines, price }: JobForm,
+  { breakdown: lines, price }: JobText,
   currency: Currency,
 ): FormResult<Pricing> {
   const { value, problems } = readForm((field): Pricing => {
@@ -47,7 +47,7 @@ export function readPricing(
 }
 
 /** A field with a problem counts as blank, so that its last valid value does not linger. */
-export function readJobForm(form: JobForm, currency: Currency): FormResult<JobFields> {
+export function readJobForm(form: JobText, currency: Currency): FormResult<JobFields> {
   const pricing = readPricing(form, currency);
   const rest = readForm((field) => ({
     notes: field('notes', () => readLines(form.notes, limits.note), null) ?? '',

@@ -60,3 +60,4 @@ export const jobFormSchema = z.object({
   corners: z.partialRecord(z.enum(positions), cornerFormSchema),
 });
 export type JobForm = z.infer<typeof jobFormSchema>;
+export type JobText = Omit<JobForm, 'corners'>;

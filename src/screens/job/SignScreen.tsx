@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { readJobForm } from '../../domain/forms/jobForm';
 import { fittedTire } from '../../domain/labels';
 import { formatMoney } from '../../domain/money';
@@ -15,7 +15,7 @@ import { Notice } from '../../ui/Notice';
 import { Body } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { Page } from '../shared/Page';
-import { SignaturePad, useSigning } from '../shared/SignaturePad';
+import { SignaturePad, type Pad } from '../shared/SignaturePad';
 import { useAction } from '../shared/useAction';
 import { useFields } from '../shared/useFields';
 import { textField } from '../shared/useForm';
@@ -54,13 +54,13 @@ export function SignScreen(): ReactNode {
   const { detail, form: values, edit: change } = useOpenJob((job) => job);
   const fields = useFields(readJobForm(values, detail.job.currency).problems);
   const { name: business } = useProfile();
-  const signing = useSigning();
+  const pad = useRef<Pad>(null);
   const unprintable = useUnprintable();
   const draft = useDraftActions();
-  const finish = useAction(
-    async () => fields.check() && signing.check() && draft.finish(signing.strokes),
-    t('sign.notFinished'),
-  );
+  const finish = useAction(async () => {
+    const signature = fields.check() && pad.current?.signature();
+    if (signature) await draft.finish(signature);
+  }, t('sign.notFinished'));
   usePreloadedSheetMaker();
   return (
     <Page
@@ -89,7 +89,7 @@ export function SignScreen(): ReactNode {
         />
       </Body>
       <Divider />
-      <SignaturePad signing={signing} prompt={t('sheet.customerSignature')} />
+      <SignaturePad ref={pad} prompt={t('sheet.customerSignature')} />
     </Page>
   );
 }

@@ -1,22 +1,23 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useProfileActions } from '../../state/profile';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/Notice';
 import { Body } from '../../ui/Screen';
 import { Page } from '../shared/Page';
 import { useNav } from '../shared/routes';
-import { SignaturePad, useSigning } from '../shared/SignaturePad';
+import { SignaturePad, type Pad } from '../shared/SignaturePad';
 import { useAction } from '../shared/useAction';
 import { useWords } from '../shared/words';
 
 export function BusinessSignatureScreen(): ReactNode {
   const t = useWords();
   const nav = useNav();
-  const signing = useSigning();
+  const pad = useRef<Pad>(null);
   const { drawSignature } = useProfileActions();
   const save = useAction(async () => {
-    if (!nav.isFocused() || !signing.check()) return;
-    await drawSignature(signing.strokes);
+    const signature = nav.isFocused() && pad.current?.signature();
+    if (!signature) return;
+    await drawSignature(signature);
     nav.goBack();
   }, t('common.notSaved'));
   return (
@@ -27,7 +28,7 @@ export function BusinessSignatureScreen(): ReactNode {
       <Body>
         <EmptyState icon="draw" title={t('business.signOnce')} text={t('business.signOnceHint')} />
       </Body>
-      <SignaturePad signing={signing} prompt={t('business.signHere')} />
+      <SignaturePad ref={pad} prompt={t('business.signHere')} />
     </Page>
   );
 }

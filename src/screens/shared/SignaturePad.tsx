@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
@@ -13,23 +13,9 @@ import { column, radius, space } from '../../ui/tokens';
 import { Ink } from './Ink';
 import { useWords } from './words';
 
-interface Signing {
-  strokes: Stroke[];
-  setStrokes(change: (strokes: Stroke[]) => Stroke[]): void;
-  refused: boolean;
-  /** Whether there is a signature. If not, the pad says so. */
-  check(): boolean;
-}
-
-export function useSigning(): Signing {
-  const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const [checked, setChecked] = useState<Stroke[]>();
-  function check(): boolean {
-    Keyboard.dismiss();
-    setChecked(strokes);
-    return isSignature(strokes);
-  }
-  return { strokes, setStrokes, check, refused: checked === strokes && !isSignature(strokes) };
+export interface Pad {
+  /** What was drawn. If that is no signature, null, and the pad says so. */
+  signature(): Stroke[] | null;
 }
 
 const styles = StyleSheet.create({
@@ -41,11 +27,23 @@ const styles = StyleSheet.create({
 /** Android turns a stroke from the screen's edge into "back". This soon after a touch, it is not meant. */
 const edgeStrokeMs = 1500;
 
-/** Goes outside any scrolling view, so that a stroke can never become a scroll. */
-export function SignaturePad({ signing, prompt }: { signing: Signing; prompt: string }): ReactNode {
+/**
+ * Goes outside any scrolling view, so that a stroke can never become a scroll. It holds the strokes
+ * itself, so that a new point does not redraw the screen around it.
+ */
+export function SignaturePad({ ref, prompt }: { ref: Ref<Pad>; prompt: string }): ReactNode {
   const t = useWords();
   const { paper, outline, danger } = usePalette();
-  const { strokes, setStrokes, refused } = signing;
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const [checked, setChecked] = useState<Stroke[]>();
+  const refused = checked === strokes && !isSignature(strokes);
+  useImperativeHandle(ref, () => ({
+    signature() {
+      Keyboard.dismiss();
+      setChecked(strokes);
+      return isSignature(strokes) ? strokes : null;
+    },
+  }));
   const height = Math.min(240, useWindowDimensions().height / 4);
   const touchedAt = useRef(0);
   useBackButton(() => Date.now() - touchedAt.current < edgeStrokeMs);

@@ -21,11 +21,12 @@ export function FittedField({
 }): ReactNode {
   const t = useWords();
   const typed = form.values[name];
+  const sought = foldForSearch(typed);
   const offers = useEarlierEntries(
     name,
     useOpenJob(({ detail }) => detail.vehicle.id),
   )
-    .filter((entry) => entry !== typed && foldForSearch(entry).includes(foldForSearch(typed)))
+    .filter((entry) => entry !== typed && foldForSearch(entry).includes(sought))
     .slice(0, 5);
   return (
     <Stack gap="s">

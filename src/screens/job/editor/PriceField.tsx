@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { blankLine, isBlankLine, taxFormOf } from '../../../domain/forms/breakdownForm';
 import type { JobFields } from '../../../domain/forms/jobForm';
 import { formatMoney } from '../../../domain/money';
-import type { JobForm } from '../../../domain/records/draftForm';
+import type { JobText } from '../../../domain/records/draftForm';
 import { currencyOf, type Currency } from '../../../domain/region';
 import { useProfile } from '../../../state/context';
 import { Button } from '../../../ui/Button';
@@ -14,7 +14,7 @@ import { textField, type FormPart } from '../../shared/useForm';
 import { useWords } from '../../shared/words';
 
 interface Props {
-  form: FormPart<JobForm>;
+  form: FormPart<JobText>;
   read: JobFields;
   currency: Currency;
 }

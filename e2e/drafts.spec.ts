@@ -60,6 +60,22 @@ test('a failed write is shown, what was typed stays, and trying again stores it'
   await expect(app.control('button', 'NSF')).toContainText('Inspected');
 });
 
+test('a signer’s name that could not be stored says so at once', async ({ app }) => {
+  await app.wheel('NSF', 'Inspected');
+  await app.tap('Finish');
+  await expect(app.field('Signer’s name')).toBeVisible();
+  await app.standIn({ storage: 'full' });
+  await app.field('Signer’s name').fill('Yard manager');
+  await expect(app.page.getByRole('alert')).toContainText('What you typed is not saved.');
+
+  await app.standIn({ storage: 'normal' });
+  await app.tap('Try again');
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
+  await app.relaunch();
+  await app.tap('Finish');
+  await expect(app.field('Signer’s name')).toHaveValue('Yard manager');
+});
+
 test('changes to a corner can be discarded, the corner cleared, and the draft deleted', async ({
   app,
 }) => {

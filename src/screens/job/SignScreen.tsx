@@ -21,6 +21,7 @@ import { useFields } from '../shared/useFields';
 import { textField } from '../shared/useForm';
 import { VehicleName } from '../shared/VehicleRow';
 import { useWords } from '../shared/words';
+import { SaveFailure } from './SaveFailure';
 
 /** What the customer is signing for. Wheels that had the same work share a line. */
 function Summary(): ReactNode {
@@ -53,6 +54,7 @@ export function SignScreen(): ReactNode {
   const t = useWords();
   const { detail, form: values, edit: change } = useOpenJob((job) => job);
   const fields = useFields(readJobForm(values, detail.job.currency).problems);
+  const { scroller } = fields;
   const { name: business } = useProfile();
   const pad = useRef<Pad>(null);
   const unprintable = useUnprintable();
@@ -67,16 +69,19 @@ export function SignScreen(): ReactNode {
       title={t('sign.title')}
       subtitle={detail.customer.name}
       footer={
-        <Button
-          kind="main"
-          icon="draw"
-          label={t('sign.finish')}
-          busy={finish.busy}
-          onPress={finish.run}
-        />
+        <>
+          <SaveFailure />
+          <Button
+            kind="main"
+            icon="draw"
+            label={t('sign.finish')}
+            busy={finish.busy}
+            onPress={finish.run}
+          />
+        </>
       }
     >
-      <Body>
+      <Body ref={scroller}>
         {unprintable.length > 0 && (
           <Notice text={`${t('sign.unprintable')} ${unprintable.join(' ')}`} />
         )}

@@ -33,6 +33,7 @@ function Questions({ onRegion }: { onRegion(region: Region): void }): ReactNode 
     units,
   }));
   const fields = useFields(problems);
+  const { scroller } = fields;
   const profile = useProfileActions();
   const start = useAction(
     async () => fields.check() && profile.create(value),
@@ -60,7 +61,7 @@ function Questions({ onRegion }: { onRegion(region: Region): void }): ReactNode 
   );
   return (
     <Screen title={t('appName')} footer={footer}>
-      <Body banner={banner}>
+      <Body ref={scroller} banner={banner}>
         <Section title={t('place.region')}>
           <RegionChoice value={region} onChange={chooseRegion} />
           {region === 'US' && <StateChoice value={usState} onChange={setUsState} />}
